@@ -1,0 +1,1 @@
+"""API server and administration console for the Prontia clinic app."""

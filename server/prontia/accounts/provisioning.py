@@ -1,0 +1,103 @@
+"""Creation of users and memberships by a clinic or the operator."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from prontia.accounts.authentication import find_user
+from prontia.accounts.errors import LoginTakenError, MembershipExistsError
+from prontia.accounts.models import Membership, User
+from prontia.accounts.password_changes import TEMPORARY_PASSWORD_LIFETIME
+from prontia.accounts.passwords import generate_temporary_password, hash_password
+from prontia.accounts.schemas import MembershipInput, UserInput
+from prontia.audit.models import AuditAction, AuditEntity
+from prontia.audit.service import record_event
+from prontia.clinics.models import Professional
+from prontia.clinics.service import get_clinic
+from prontia.clock import get_now
+from prontia.database import acquire_lock
+from prontia.patients.models import Patient
+from prontia.queries import get_row, select_in_scope
+from prontia.scope import Actor, Role
+
+
+@dataclass(frozen=True)
+class CreatedAccount:
+    user: User
+    membership: Membership
+    temporary_password: str | None
+
+
+async def create_account(
+    session: AsyncSession, actor: Actor, user_input: UserInput, membership_input: MembershipInput
+) -> CreatedAccount:
+    await acquire_lock(session, f"create_user:{user_input.login}")
+    if await find_user(session, user_input.login) is not None:
+        raise LoginTakenError("login", login=user_input.login)
+    is_temporary = user_input.password is None
+    password = user_input.password or generate_temporary_password()
+    user = User(
+        login=user_input.login,
+        display_name=user_input.name,
+        password_hash=await hash_password(password),
+        password_expires_at=get_now() + TEMPORARY_PASSWORD_LIFETIME if is_temporary else None,
+    )
+    session.add(user)
+    membership = await add_membership(session, actor, user, membership_input)
+    record_event(session, actor, AuditAction.CREATED, AuditEntity.ACCOUNT, user.id)
+    return CreatedAccount(user, membership, password if is_temporary else None)
+
+
+async def add_membership(
+    session: AsyncSession, actor: Actor, user: User, membership_input: MembershipInput
+) -> Membership:
+    """Role 'patient' without a patient_id registers `user` as a new patient."""
+    clinic = await get_clinic(session, actor)
+    await acquire_lock(session, f"add_membership:{user.id}")
+    await _check_membership_is_new(session, actor, user, membership_input)
+    membership = Membership.model_validate(
+        membership_input, update={"clinic_id": clinic.id, "user_id": user.id}
+    )
+    if membership.professional_id is not None:
+        await get_row(session, actor, Professional, membership.professional_id)
+    if membership.patient_id is not None:
+        await get_row(session, actor, Patient, membership.patient_id)
+    elif membership.role is Role.PATIENT:
+        membership.patient_id = await _register_patient(session, actor, user)
+    session.add(membership)
+    await session.flush()
+    record_event(
+        session,
+        actor,
+        AuditAction.MEMBERSHIP_ADDED,
+        AuditEntity.ACCOUNT,
+        user.id,
+        patient_id=membership.patient_id,
+        details={"role": membership.role},
+    )
+    return membership
+
+
+async def _check_membership_is_new(
+    session: AsyncSession, actor: Actor, user: User, membership_input: MembershipInput
+) -> None:
+    statement = select_in_scope(actor, Membership).where(Membership.user_id == user.id)
+    registers_patient = membership_input.role is Role.PATIENT and not membership_input.patient_id
+    for membership in await session.exec(statement):
+        if registers_patient:
+            is_duplicate = membership.role is Role.PATIENT and membership.relationship is None
+        else:
+            is_duplicate = membership.patient_id == membership_input.patient_id
+        if is_duplicate:
+            raise MembershipExistsError
+
+
+async def _register_patient(session: AsyncSession, actor: Actor, user: User) -> UUID:
+    patient = Patient(clinic_id=actor.clinic_id, name=user.display_name)
+    session.add(patient)
+    await session.flush()
+    record_event(
+        session, actor, AuditAction.CREATED, AuditEntity.PATIENT, patient.id, patient_id=patient.id
+    )
+    return patient.id

@@ -1,0 +1,1 @@
+"""The staff's day: counters, notes and the history of an appointment."""

@@ -1,0 +1,1 @@
+"""Medical history questionnaires and the clinical alerts derived from them."""

@@ -1,0 +1,1 @@
+"""Photos in the patient record."""

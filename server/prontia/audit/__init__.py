@@ -1,0 +1,1 @@
+"""Append-only log of who read or changed what."""

@@ -1,0 +1,69 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field
+
+from prontia.tables import ClinicRow, create_enum_type
+
+
+class AuditEntity(StrEnum):
+    ACCOUNT = "account"
+    ANAMNESIS = "anamnesis"
+    APPOINTMENT = "appointment"
+    ATTACHMENT = "attachment"
+    CLINIC = "clinic"
+    CLOCK_ENTRY = "clock_entry"
+    DOCUMENT = "document"
+    PATIENT = "patient"
+    PAYMENT = "payment"
+    PLAN = "plan"
+    TITLE = "title"
+
+
+class AuditAction(StrEnum):
+    VIEWED = "viewed"
+    CREATED = "created"
+    UPDATED = "updated"
+    DELETED = "deleted"
+    ARCHIVED = "archived"
+    RESTORED = "restored"
+    IMPORTED = "imported"
+    EXPORTED = "exported"
+    RESCHEDULED = "rescheduled"
+    CONFIRMED = "confirmed"
+    CANCELLED = "cancelled"
+    STATUS_CHANGED = "status_changed"
+    SUBMITTED = "submitted"
+    RELEASED = "released"
+    SIGNED = "signed"
+    WITHDRAWN = "withdrawn"
+    QUOTED = "quoted"
+    APPROVED = "approved"
+    DECLINED = "declined"
+    ITEM_COMPLETED = "item_completed"
+    BILLED = "billed"
+    REVERSED = "reversed"
+    VOIDED = "voided"
+    BLOCKED = "blocked"
+    UNBLOCKED = "unblocked"
+    DEACTIVATED = "deactivated"
+    MEMBERSHIP_ADDED = "membership_added"
+    PASSWORD_CHANGED = "password_changed"
+    PASSWORD_RESET = "password_reset"
+
+
+class AuditEvent(ClinicRow, table=True):
+    """A trigger rejects every UPDATE and DELETE on this table."""
+
+    __tablename__ = "audit_event"
+    __table_args__ = (Index(None, "clinic_id", "created_at", "id"),)
+
+    user_id: UUID | None
+    user_name: str | None
+    entity: AuditEntity = Field(sa_type=create_enum_type(AuditEntity))
+    entity_id: UUID = Field(index=True)
+    action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
+    patient_id: UUID | None
+    details: dict[str, str] = Field(sa_type=JSONB)

@@ -1,0 +1,1 @@
+"""Receivable titles, payments, bank slips and Pix."""

@@ -1,0 +1,61 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlmodel import Field
+
+from prontia.tables import MONEY_TYPE, IdempotentRow, create_enum_type
+
+
+class TitleStatus(StrEnum):
+    OPEN = "open"
+    PAID = "paid"
+    # Derived from the due date of an open title, and never stored.
+    OVERDUE = "overdue"
+    CANCELLED = "cancelled"
+
+
+class PaymentMethod(StrEnum):
+    PIX = "pix"
+    CASH = "cash"
+    CARD = "card"
+    SLIP = "slip"
+    TRANSFER = "transfer"
+
+
+class Title(IdempotentRow, table=True):
+    __table_args__ = (
+        CheckConstraint("balance BETWEEN 0 AND amount", name="balance_within_amount"),
+        Index(None, "clinic_id", "status", "due_date", "id"),
+        Index(None, "patient_id", "due_date"),
+    )
+
+    patient_id: UUID = Field(foreign_key="patient.id")
+    # The treatment plan that this title is an installment of.
+    plan_id: UUID | None = Field(default=None, index=True)
+    description: str
+    amount: Decimal = Field(sa_type=MONEY_TYPE)
+    balance: Decimal = Field(sa_type=MONEY_TYPE)
+    due_date: date
+    status: TitleStatus = Field(default=TitleStatus.OPEN, sa_type=create_enum_type(TitleStatus))
+    slip_line: str | None = None
+    paid_at: date | None = None
+
+
+class Payment(IdempotentRow, table=True):
+    __table_args__ = (
+        CheckConstraint("amount > 0", name="positive_amount"),
+        Index(None, "clinic_id", "paid_at"),
+    )
+
+    title_id: UUID = Field(foreign_key="title.id", index=True)
+    patient_id: UUID = Field(foreign_key="patient.id", index=True)
+    amount: Decimal = Field(sa_type=MONEY_TYPE)
+    interest_amount: Decimal = Field(default=Decimal("0.00"), sa_type=MONEY_TYPE)
+    payment_method: PaymentMethod = Field(sa_type=create_enum_type(PaymentMethod))
+    paid_at: date
+    received_by: UUID = Field(foreign_key="user_account.id")
+    reversed_at: datetime | None = None
+    reversal_reason: str | None = None

@@ -1,0 +1,1 @@
+"""Check-in by the reception's QR code or an appointment's code."""

@@ -1,0 +1,1 @@
+"""Clinics and their catalog: services, professionals, working hours and issuers."""

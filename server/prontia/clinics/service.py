@@ -1,0 +1,73 @@
+"""Reads of a clinic and its catalog."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from prontia.clinics.models import (
+    Clinic,
+    Issuer,
+    Professional,
+    ProfessionalService,
+    Service,
+    WorkingHours,
+)
+from prontia.clinics.schemas import IssuerRead, ProfessionalRead, ServiceRead, WorkingInterval
+from prontia.errors import NotFoundError
+from prontia.queries import select_in_scope
+from prontia.scope import Actor
+
+
+async def get_clinic(session: AsyncSession, actor: Actor) -> Clinic:
+    clinic = await session.get(Clinic, actor.clinic_id)
+    if clinic is None:
+        raise NotFoundError(entity="Clinic")
+    return clinic
+
+
+async def list_issuers(session: AsyncSession, actor: Actor) -> list[IssuerRead]:
+    statement = select_in_scope(actor, Issuer).where(Issuer.active).order_by(Issuer.legal_name)
+    return [IssuerRead.model_validate(issuer) for issuer in await session.exec(statement)]
+
+
+async def list_services(session: AsyncSession, actor: Actor) -> list[ServiceRead]:
+    statement = select_in_scope(actor, Service).where(Service.active).order_by(Service.name)
+    return [ServiceRead.model_validate(service) for service in await session.exec(statement)]
+
+
+async def list_professionals(session: AsyncSession, actor: Actor) -> list[ProfessionalRead]:
+    service_ids = await _group_service_ids(session, actor)
+    working_hours = await _group_working_hours(session, actor)
+    statement = (
+        select_in_scope(actor, Professional).where(Professional.active).order_by(Professional.name)
+    )
+    return [
+        ProfessionalRead(
+            **professional.model_dump(),
+            service_ids=service_ids[professional.id],
+            working_hours=working_hours[professional.id],
+        )
+        for professional in await session.exec(statement)
+    ]
+
+
+async def _group_service_ids(session: AsyncSession, actor: Actor) -> dict[UUID, list[UUID]]:
+    service_ids = defaultdict(list)
+    statement = select_in_scope(actor, ProfessionalService).join(Service).where(Service.active)
+    for link in await session.exec(statement.order_by(Service.name)):
+        service_ids[link.professional_id].append(link.service_id)
+    return service_ids
+
+
+async def _group_working_hours(
+    session: AsyncSession, actor: Actor
+) -> dict[UUID, list[WorkingInterval]]:
+    working_hours = defaultdict(list)
+    statement = select_in_scope(actor, WorkingHours).order_by(
+        col(WorkingHours.weekday), col(WorkingHours.start)
+    )
+    for interval in await session.exec(statement):
+        working_hours[interval.professional_id].append(WorkingInterval.model_validate(interval))
+    return working_hours

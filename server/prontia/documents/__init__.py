@@ -1,0 +1,1 @@
+"""Clinical documents, contracts, consents and their signatures."""

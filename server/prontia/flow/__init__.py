@@ -1,0 +1,1 @@
+"""Care stages, their live events, and the no-show job."""

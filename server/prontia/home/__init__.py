@@ -1,0 +1,1 @@
+"""The patient's home screen, a view across domains."""

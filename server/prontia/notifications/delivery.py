@@ -1,0 +1,58 @@
+"""Creation of notifications, in the transaction of the change that they report."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from prontia.accounts.memberships import IS_MEMBERSHIP_IN_FORCE
+from prontia.accounts.models import Membership
+from prontia.notifications.models import Notification, NotificationKind
+from prontia.scope import Actor
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    """NotificationKind documents `entity_id` and `details`, which hold no clinical text."""
+
+    kind: NotificationKind
+    entity_id: UUID
+    details: dict[str, str] = field(default_factory=dict)
+
+
+async def notify_patient(
+    session: AsyncSession, actor: Actor, patient_id: UUID, content: NotificationContent
+) -> None:
+    """Notify the patient and their guardians, except `actor`."""
+    await _notify_members(session, actor, col(Membership.patient_id) == patient_id, content)
+
+
+async def notify_professional(
+    session: AsyncSession, actor: Actor, professional_id: UUID, content: NotificationContent
+) -> None:
+    """Notify the staff members linked to the professional, except `actor`."""
+    is_recipient = col(Membership.professional_id) == professional_id
+    await _notify_members(session, actor, is_recipient, content)
+
+
+async def _notify_members(
+    session: AsyncSession,
+    actor: Actor,
+    is_recipient: ColumnElement[bool],
+    content: NotificationContent,
+) -> None:
+    statement = select(Membership.id).where(
+        is_recipient, IS_MEMBERSHIP_IN_FORCE, Membership.user_id != actor.user_id
+    )
+    session.add_all(
+        Notification(
+            clinic_id=actor.clinic_id,
+            membership_id=membership_id,
+            kind=content.kind,
+            entity_id=content.entity_id,
+            details=content.details,
+        )
+        for membership_id in await session.exec(statement)
+    )

@@ -1,0 +1,1 @@
+"""Creation of a complete clinic from the operator's JSON file."""

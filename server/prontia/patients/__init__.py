@@ -1,0 +1,1 @@
+"""The patient registry of a clinic."""

@@ -1,0 +1,3 @@
+"""The age of majority."""
+
+ADULT_AGE = 18

@@ -1,0 +1,1 @@
+"""The patient record, a view across domains."""

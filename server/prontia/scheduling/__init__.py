@@ -1,0 +1,1 @@
+"""Slots, appointments and schedule blocks."""

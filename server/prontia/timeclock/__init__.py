@@ -1,0 +1,1 @@
+"""Location-validated clock entries and timesheets."""

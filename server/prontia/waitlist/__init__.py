@@ -1,0 +1,1 @@
+"""The waiting list, its slot offers, and recalls."""
