@@ -1,0 +1,5 @@
+import axios from 'axios';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export const httpClient = axios.create({timeout: REQUEST_TIMEOUT_MS});

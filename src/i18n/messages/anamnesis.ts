@@ -1,0 +1,3 @@
+export const anamnesis = {};
+
+export const anamnesisErrors = {};

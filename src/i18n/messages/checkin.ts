@@ -1,0 +1,3 @@
+export const checkin = {};
+
+export const checkinErrors = {};

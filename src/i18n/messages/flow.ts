@@ -1,0 +1,3 @@
+export const flow = {};
+
+export const flowErrors = {};

@@ -1,0 +1,3 @@
+export const timeclock = {};
+
+export const timeclockErrors = {};

@@ -1,0 +1,77 @@
+import {type FC, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetAccount} from '../../api/generated/accounts';
+import AppText from '../../components/AppText';
+import IconTile from '../../components/IconTile';
+import Header from '../../components/layout/Header';
+import RowGroup from '../../components/layout/RowGroup';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import ListRow from '../../components/ListRow';
+import Pill from '../../components/Pill';
+import SignOutButton from '../../components/SignOutButton';
+import {PLATFORM_ICONS} from '../../hooks/useServiceIcon';
+import {
+  useAccount,
+  useOptionalMembership,
+  useSelectMembership,
+} from '../../state/session';
+import {useSessionActions} from '../../state/useSessionActions';
+import type {ScreenProps} from '../../types/navigation';
+import {joinDetails} from '../../utils/text';
+
+const ClinicPickerScreen: FC<ScreenProps<'ClinicPicker'>> = ({navigation}) => {
+  const {t} = useTranslation();
+  const {memberships} = useAccount();
+  const activeMembership = useOptionalMembership();
+  const selectMembership = useSelectMembership();
+  const {updateAccount} = useSessionActions();
+  const {data: latestAccount, refetch} = useGetAccount({query: {gcTime: 0}});
+
+  useEffect(() => {
+    if (latestAccount) {
+      updateAccount(latestAccount);
+    }
+  }, [latestAccount, updateAccount]);
+
+  return (
+    <Screen header={<Header title={t('auth.clinicPicker.title')} />}>
+      <ScrollContent refetch={refetch}>
+        {memberships.map(({id, clinic, role, patientName}) => {
+          const isActive = id === activeMembership?.id;
+          return (
+            <RowGroup key={id}>
+              <ListRow
+                leading={<IconTile icon={PLATFORM_ICONS[clinic.platform]} />}
+                title={clinic.name}
+                subtitle={joinDetails(t(`common.role.${role}`), patientName)}
+                trailing={
+                  isActive ? (
+                    <Pill
+                      tone="success"
+                      icon="check"
+                      label={t('auth.clinicPicker.active')}
+                    />
+                  ) : undefined
+                }
+                onPress={() =>
+                  isActive ? navigation.goBack() : selectMembership(id)
+                }
+              />
+            </RowGroup>
+          );
+        })}
+        {!activeMembership && (
+          <>
+            <AppText color="secondaryText" isCentered>
+              {t('auth.clinicPicker.hint')}
+            </AppText>
+            <SignOutButton variant="text" />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default ClinicPickerScreen;

@@ -1,0 +1,3 @@
+import type {FeatureScreens} from '../../types/navigation';
+
+export const patientsScreens: FeatureScreens = {};

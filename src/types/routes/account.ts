@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  ForgotPassword: undefined;
+  RecoveryEmail: undefined;
+  AddClinic: undefined;
+};

@@ -1,0 +1,17 @@
+import type {PatientReference} from '../patients';
+
+export type AgendaRoutes = {
+  Agenda: undefined;
+  AppointmentDetail: {
+    appointmentId: string;
+    tab?: 'details' | 'plans' | 'notes' | 'photos';
+  };
+  /** Creates an appointment. Each parameter fills a field. `start` is an ISO instant. */
+  AppointmentForm: {
+    patient?: PatientReference;
+    professionalId?: string;
+    serviceId?: string;
+    start?: string;
+    isWalkIn?: boolean;
+  };
+};

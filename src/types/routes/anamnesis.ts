@@ -1,0 +1,3 @@
+export type AnamnesisRoutes = {
+  Anamnesis: {responseId: string};
+};

@@ -1,0 +1,6 @@
+export type AuthRoutes = {
+  Login: undefined;
+  ChangePassword: undefined;
+  ClinicPicker: undefined;
+  Settings: undefined;
+};

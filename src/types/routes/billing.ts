@@ -1,0 +1,5 @@
+export type BillingRoutes = {
+  Billing: undefined;
+  MyFinances: undefined;
+  Title: {titleId: string};
+};

@@ -1,0 +1,4 @@
+export type CheckinRoutes = {
+  CheckIn: {appointmentId?: string};
+  ReceptionQr: undefined;
+};

@@ -1,0 +1,3 @@
+export type FamilyRoutes = {
+  Family: undefined;
+};

@@ -1,0 +1,3 @@
+export type FlowRoutes = {
+  CareFlow: undefined;
+};

@@ -1,0 +1,3 @@
+export type PatientsRoutes = {
+  Patients: undefined;
+};

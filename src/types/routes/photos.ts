@@ -1,0 +1,3 @@
+export type PhotosRoutes = {
+  MyPhotos: undefined;
+};

@@ -1,0 +1,4 @@
+export type PlansRoutes = {
+  MyTreatment: undefined;
+  Plan: {planId: string};
+};

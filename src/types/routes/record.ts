@@ -1,0 +1,3 @@
+export type RecordRoutes = {
+  PatientRecord: {patientId: string};
+};

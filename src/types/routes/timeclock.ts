@@ -1,0 +1,3 @@
+export type TimeclockRoutes = {
+  TimeClock: undefined;
+};

@@ -1,0 +1,3 @@
+export type TodayRoutes = {
+  Today: undefined;
+};
