@@ -1,0 +1,1 @@
+"""Development tools. The server package never imports them."""

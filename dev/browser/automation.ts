@@ -1,0 +1,16 @@
+import {StackActions} from '@react-navigation/native';
+import {i18n} from '../../src/i18n/i18n';
+import type {Locale} from '../../src/i18n/locales';
+import {navigationRef} from '../../src/navigation/navigationState';
+import {updateDeviceSettings} from './device/deviceSettings';
+
+/** What e2e tests and screenshot scenes reach through `window.automation`. */
+export const automation = {
+  updateDeviceSettings,
+  async changeLanguage(locale: Locale): Promise<void> {
+    await i18n.changeLanguage(locale);
+  },
+  openScreen(name: string, params?: object): void {
+    navigationRef.dispatch(StackActions.push(name, params));
+  },
+};

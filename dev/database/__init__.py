@@ -1,0 +1,1 @@
+"""Set-up of development and e2e databases."""

@@ -1,0 +1,1 @@
+"""Demo data, placed relative to the current time. Every person and clinic is invented."""

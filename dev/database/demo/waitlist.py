@@ -1,0 +1,7 @@
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from dev.database.demo.context import DemoClinic
+
+
+async def load_waitlist(session: AsyncSession, demo: DemoClinic) -> None:
+    pass
