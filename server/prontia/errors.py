@@ -2,7 +2,7 @@
 
 from starlette.exceptions import HTTPException
 
-# Every subclass adds its code. The OpenAPI file publishes the set as the ErrorCode enum.
+# The codes of the published subclasses, which form the OpenAPI file's ErrorCode enum.
 ERROR_CODES: set[str] = set()
 
 
@@ -12,9 +12,12 @@ class ApiError(HTTPException):
     status: int
     code: str
     message: str
+    # False for an error that only the console or a command raises, so the app need not know it.
+    is_published = True
 
     def __init_subclass__(cls) -> None:
-        ERROR_CODES.add(cls.code)
+        if cls.is_published:
+            ERROR_CODES.add(cls.code)
 
     def __init__(self, field: str | None = None, **values: str | int) -> None:
         super().__init__(self.status, self.message.format(field=field, **values))
