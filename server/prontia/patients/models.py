@@ -5,7 +5,11 @@ from sqlmodel import Field
 
 from prontia.tables import IdempotentRow
 
-_SEARCH_TEXT = "normalize_text(name) || ' ' || coalesce(phone, '') || ' ' || coalesce(tax_id, '')"
+# The name loses its apostrophes, periods and hyphens, so that "davila" finds "D'Ávila".
+_SEARCH_TEXT = (
+    "translate(normalize_text(name), '''.-', '')"
+    " || ' ' || coalesce(phone, '') || ' ' || coalesce(tax_id, '')"
+)
 
 
 class Patient(IdempotentRow, table=True):

@@ -41,7 +41,8 @@ def upgrade() -> None:
             "search_text",
             sa.String(),
             sa.Computed(
-                "normalize_text(name) || ' ' || coalesce(phone, '') || ' ' || coalesce(tax_id, '')",
+                "translate(normalize_text(name), '''.-', '')"
+                " || ' ' || coalesce(phone, '') || ' ' || coalesce(tax_id, '')",
                 persisted=True,
             ),
             nullable=True,
