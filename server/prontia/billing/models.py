@@ -3,10 +3,18 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Column, Computed, Index, Integer
 from sqlmodel import Field
 
 from prontia.tables import MONEY_TYPE, IdempotentRow, create_enum_type
+
+# Lists show open titles from the earliest due date, then paid and cancelled ones from the latest.
+# One integer holds that order, so that one index and one cursor cover it.
+_SORT_POSITION = """CASE status
+    WHEN 'open' THEN due_date - DATE '2000-01-01'
+    WHEN 'paid' THEN 1000000 - (coalesce(paid_at, due_date) - DATE '2000-01-01')
+    ELSE 2000000 - (due_date - DATE '2000-01-01')
+END"""
 
 
 class TitleStatus(StrEnum):
@@ -28,20 +36,31 @@ class PaymentMethod(StrEnum):
 class Title(IdempotentRow, table=True):
     __table_args__ = (
         CheckConstraint("balance BETWEEN 0 AND amount", name="balance_within_amount"),
-        Index(None, "clinic_id", "status", "due_date", "id"),
+        Index(None, "clinic_id", "sort_position", "id"),
+        Index(None, "clinic_id", "status", "sort_position", "id"),
         Index(None, "patient_id", "due_date"),
     )
 
     patient_id: UUID = Field(foreign_key="patient.id")
     # The treatment plan that this title is an installment of.
     plan_id: UUID | None = Field(default=None, index=True)
+    # Both are None unless the plan has several installments.
+    installment_number: int | None = None
+    installment_count: int | None = None
     description: str
     amount: Decimal = Field(sa_type=MONEY_TYPE)
     balance: Decimal = Field(sa_type=MONEY_TYPE)
     due_date: date
     status: TitleStatus = Field(default=TitleStatus.OPEN, sa_type=create_enum_type(TitleStatus))
     slip_line: str | None = None
+    # Set when a change of the balance clears slip_line, until another slip is registered.
+    slip_cleared_at: datetime | None = None
     paid_at: date | None = None
+    cancelled_by: UUID | None = Field(default=None, foreign_key="user_account.id")
+    reminded_at: datetime | None = None
+    sort_position: int | None = Field(
+        default=None, sa_column=Column(Integer, Computed(_SORT_POSITION, persisted=True))
+    )
 
 
 class Payment(IdempotentRow, table=True):
@@ -58,4 +77,5 @@ class Payment(IdempotentRow, table=True):
     paid_at: date
     received_by: UUID = Field(foreign_key="user_account.id")
     reversed_at: datetime | None = None
+    reversed_by: UUID | None = Field(default=None, foreign_key="user_account.id")
     reversal_reason: str | None = None

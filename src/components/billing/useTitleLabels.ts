@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import type {TitleRead} from '../../api/generated/api.schemas';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useToday} from '../../hooks/useNow';
+import {joinDetails} from '../../utils/text';
+
+interface TitleLabels {
+  /** "January 5", with the year if it isn't the current one. */
+  formatDay(date: string): string;
+  /** "Crown · 2 of 4" */
+  getName(title: TitleRead): string;
+  /** "Due February 5", "6 days late" or "Paid December 4 · Pix" */
+  describeStatus(title: TitleRead): string;
+}
+
+export const useTitleLabels = (): TitleLabels => {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatter();
+  const today = useToday();
+
+  const formatDay = (date: string): string =>
+    formatDate(
+      date,
+      date.slice(0, 4) === today.slice(0, 4) ? 'longDay' : 'shortDate',
+    );
+
+  const getName = (title: TitleRead): string =>
+    joinDetails(
+      title.description,
+      title.installmentNumber !== null &&
+        t('billing.installment', {
+          number: title.installmentNumber,
+          total: title.installmentCount,
+        }),
+    );
+
+  const describeDueDate = ({dueDate, overdueDayCount}: TitleRead): string => {
+    if (overdueDayCount > 0) {
+      return t('billing.daysLate', {count: overdueDayCount});
+    }
+    return dueDate === today
+      ? t('billing.dueToday')
+      : t('billing.dueOn', {date: formatDay(dueDate)});
+  };
+
+  const describeStatus = (title: TitleRead): string => {
+    if (title.status === 'cancelled') {
+      return t('billing.status.cancelled');
+    }
+    const lastPayment = title.payments
+      .filter(payment => !payment.reversedAt)
+      .at(-1);
+    return title.paidAt
+      ? joinDetails(
+          t('billing.paidOn', {date: formatDay(title.paidAt)}),
+          lastPayment && t(`billing.method.${lastPayment.paymentMethod}`),
+        )
+      : joinDetails(
+          describeDueDate(title),
+          lastPayment && t('billing.partlyPaid'),
+        );
+  };
+
+  return {formatDay, getName, describeStatus};
+};
