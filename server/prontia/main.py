@@ -13,6 +13,7 @@ from prontia.console.app import mount_console
 from prontia.database import create_session_factory, open_engine
 from prontia.error_handlers import ErrorResponse, register_error_handlers
 from prontia.errors import ERROR_CODES
+from prontia.flow.listener import run_listener
 from prontia.jobs import run_scheduler
 from prontia.request_logging import RequestLoggingMiddleware, configure_logging
 from prontia.routes import ROUTERS
@@ -31,10 +32,10 @@ class ProntiaApi(FastAPI):
 @asynccontextmanager
 async def lifespan(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
     configure_logging(get_settings().log_level)
-    async with open_engine() as engine:
+    async with open_engine() as engine, run_listener() as broadcaster:
         session_factory = create_session_factory(engine)
         with run_scheduler(session_factory):
-            yield {"session_factory": session_factory}
+            yield {"session_factory": session_factory, "broadcaster": broadcaster}
 
 
 def create_app() -> FastAPI:

@@ -1,0 +1,22 @@
+import type {
+  AppointmentRead,
+  AppointmentStatus,
+} from '../../api/generated/api.schemas';
+
+export const CARE_STAGES = [
+  'scheduled',
+  'checked_in',
+  'in_room',
+  'finished',
+] as const;
+
+export type CareStage = (typeof CARE_STAGES)[number];
+
+/** Returns -1 for a status that is not a stage, so that a no-show precedes every stage. */
+export const getStageIndex = (status: AppointmentStatus): number =>
+  CARE_STAGES.findIndex(stage => stage === status);
+
+export const isRevert = (
+  appointment: AppointmentRead,
+  status: AppointmentStatus,
+): boolean => getStageIndex(status) < getStageIndex(appointment.status);
