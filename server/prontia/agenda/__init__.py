@@ -1,1 +1,1 @@
-"""The staff's day: counters, notes and the history of an appointment."""
+"""The staff's day: pending work, slot suggestions, and an appointment's notes and history."""

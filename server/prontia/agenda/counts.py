@@ -1,0 +1,24 @@
+"""Counts of the work that waits for a clinic's staff."""
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from prontia.agenda.schemas import TodayCountsRead
+from prontia.documents.models import Document, DocumentStatus
+from prontia.queries import build_scope_condition
+from prontia.scope import ClinicScope
+
+
+async def get_today_counts(session: AsyncSession, scope: ClinicScope) -> TodayCountsRead:
+    return TodayCountsRead(
+        pending_signature_count=await _count_pending_signatures(session, scope),
+    )
+
+
+async def _count_pending_signatures(session: AsyncSession, scope: ClinicScope) -> int:
+    statement = select(func.count()).where(
+        build_scope_condition(scope, Document),
+        Document.status == DocumentStatus.PENDING_SIGNATURE,
+        col(Document.withdrawn_at).is_(None),
+    )
+    return (await session.exec(statement)).one()
