@@ -1,3 +1,4 @@
 import type {FeatureScreens} from '../../types/navigation';
+import TodayScreen from './TodayScreen';
 
-export const todayScreens: FeatureScreens = {};
+export const todayScreens: FeatureScreens = {staff: {Today: TodayScreen}};
