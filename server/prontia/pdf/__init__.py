@@ -1,0 +1,1 @@
+"""PDF rendering from plain values, for documents and receipts."""
