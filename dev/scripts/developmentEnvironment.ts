@@ -7,5 +7,9 @@ export const developmentEnvironment = {
   API_PORT: '8000',
   METRO_PORT: '8081',
   PREVIEW_PORT: '5173',
+  SMTP_HOST: '127.0.0.1',
+  SMTP_PORT: '1025',
+  SMTP_SECURITY: 'none',
+  MAIL_FROM: 'prontia@example.com',
   ...process.env,
 };

@@ -18,12 +18,15 @@ console.log(`
   Browser preview  http://127.0.0.1:${PREVIEW_PORT}
   API              ${apiUrl}
   Metro            http://127.0.0.1:${METRO_PORT}  (npm run android, npm run ios)
+  Console          http://localhost:${API_PORT}/admin
+  Mail             printed here
   Test logins      dev/testLogins.json, and beside the preview
 
   Press Ctrl-C to stop.
 `);
 
 const commands = [
+  {name: 'mail', command: 'tsx dev/scripts/printMail.ts'},
   {
     name: 'api',
     command: `${PYTHON_PATH} ${UVICORN_ARGUMENTS.join(' ')} --host ${API_HOST} --port ${API_PORT} --reload --reload-dir server/prontia`,

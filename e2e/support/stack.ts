@@ -12,6 +12,7 @@ import {
   runDatabaseTask,
   UVICORN_ARGUMENTS,
 } from '../../dev/scripts/python';
+import {startMailbox} from './mailbox';
 
 const START_TIMEOUT_MS = 120_000;
 
@@ -75,6 +76,7 @@ export const startStack = async (databaseTask: 'create' | 'load-demo') => {
     }
   };
   try {
+    teardowns.push(await startMailbox());
     teardowns.push(startServer(apiPort));
     teardowns.push(await startPreview());
     await expect(() => fetch(`${process.env.API_URL}/health`)).toPass({

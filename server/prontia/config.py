@@ -3,7 +3,7 @@
 from functools import cache
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationInfo, field_validator, validate_email
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -15,6 +15,21 @@ class Settings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    # An empty smtp_host turns mail off.
+    smtp_host: str = ""
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str = ""
+
+    @field_validator("mail_from")
+    @classmethod
+    def check_sender(cls, mail_from: str, info: ValidationInfo) -> str:
+        if not info.data.get("smtp_host"):
+            return mail_from
+        _name, address = validate_email(mail_from)
+        return address
 
 
 @cache

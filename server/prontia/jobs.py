@@ -13,14 +13,21 @@ from prontia.billing.reminders import notify_due_titles
 from prontia.clock import get_now
 from prontia.database import SessionFactory
 from prontia.flow.no_shows import mark_no_shows
+from prontia.mail.sending import delete_expired_mail, send_queued_mail
+from prontia.waitlist.matching import offer_freed_slots
+from prontia.waitlist.recalls import delete_fulfilled_recalls
 
 Job = Callable[[AsyncSession], Awaitable[None]]
 
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_attempts: timedelta(hours=1),
     delete_expired_auth_sessions: timedelta(hours=1),
+    delete_expired_mail: timedelta(hours=1),
+    delete_fulfilled_recalls: timedelta(hours=1),
     mark_no_shows: timedelta(seconds=30),
     notify_due_titles: timedelta(minutes=30),
+    offer_freed_slots: timedelta(seconds=5),
+    send_queued_mail: timedelta(seconds=5),
 }
 
 

@@ -3,17 +3,21 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, DateTime, bindparam
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
+from prontia.clock import get_now
 from prontia.errors import NotFoundError
 from prontia.scope import Actor, ClinicScope
 from prontia.tables import ClinicRow
 
 RowT = TypeVar("RowT", bound=ClinicRow)
+
+# The server's clock at the time of execution, for statements that are built once.
+NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
 
 
 def build_scope_condition(actor: Actor, table: type[ClinicRow]) -> ColumnElement[bool]:

@@ -1,5 +1,6 @@
 """Every router of the API."""
 
+from prontia.accounts.recovery_router import router as recovery_router
 from prontia.accounts.router import router as accounts_router
 from prontia.agenda.router import router as agenda_router
 from prontia.anamnesis.router import router as anamnesis_router
@@ -18,6 +19,7 @@ from prontia.record.router import router as record_router
 from prontia.reports.router import router as reports_router
 from prontia.scheduling.router import router as scheduling_router
 from prontia.timeclock.router import router as timeclock_router
+from prontia.waitlist.router import router as waitlist_router
 
 ROUTERS = [
     accounts_router,
@@ -35,7 +37,9 @@ ROUTERS = [
     patients_router,
     plans_router,
     record_router,
+    recovery_router,
     reports_router,
     scheduling_router,
     timeclock_router,
+    waitlist_router,
 ]

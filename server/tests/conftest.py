@@ -15,6 +15,7 @@ from prontia.migrations import apply_migrations
 from tests.support.clinic import create_clinic
 from tests.support.clock import NOW
 from tests.support.database import Database, create_temporary_database
+from tests.support.mail import Mailbox
 from tests.support.server import run_server
 
 
@@ -111,3 +112,11 @@ def other_clinic_patient(other_clinic):
 @pytest.fixture
 def other_clinic_manager(other_clinic):
     return other_clinic.create_member("manager")
+
+
+@pytest.fixture
+def mailbox(database, monkeypatch):
+    """Turns mail on, and returns an address of its own whose queued mail can be read."""
+    monkeypatch.setattr(get_settings(), "smtp_host", "127.0.0.1")
+    monkeypatch.setattr(get_settings(), "mail_from", "prontia@example.com")
+    return Mailbox(database, f"{secrets.token_hex(6)}@example.com")

@@ -13,6 +13,9 @@ PUBLIC_ROUTES = {
     ("POST", "/auth/login"),
     ("POST", "/auth/logout"),
     ("POST", "/auth/refresh"),
+    ("GET", "/auth/password-reset"),
+    ("POST", "/auth/password-reset"),
+    ("POST", "/auth/password-reset/code"),
 }
 ALL_ROUTES = {
     (method.upper(), path)

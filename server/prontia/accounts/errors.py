@@ -49,3 +49,13 @@ class InvalidPasswordError(InvalidInputError):
 class PasswordUnchangedError(InvalidInputError):
     code = "password_unchanged"
     message = "{field}: must differ from the current password"
+
+
+class MailDisabledError(ConflictError):
+    code = "mail_disabled"
+    message = "Contact your clinic"
+
+
+class InvalidCodeError(InvalidInputError):
+    code = "invalid_account_code"
+    message = "{field}: incorrect, expired or already used"

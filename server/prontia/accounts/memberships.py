@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import DateTime, bindparam, func
+from sqlalchemy import bindparam, func
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -18,13 +18,11 @@ from prontia.accounts.models import AuthSession, Membership, User
 from prontia.accounts.schemas import MembershipRead
 from prontia.clinics.models import Clinic
 from prontia.clinics.schemas import ClinicRead
-from prontia.clock import get_now
 from prontia.errors import InvalidInputError, UnauthenticatedError
 from prontia.patients.age import ADULT_AGE
 from prontia.patients.models import Patient
+from prontia.queries import NOW
 from prontia.scope import ClinicScope
-
-_NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
 
 _IS_PATIENT_ADULT = (
     select(Patient.id)
@@ -32,7 +30,7 @@ _IS_PATIENT_ADULT = (
     .where(
         Patient.id == Membership.patient_id,
         col(Patient.birth_date) + func.make_interval(ADULT_AGE)
-        <= func.timezone(Clinic.timezone, _NOW),
+        <= func.timezone(Clinic.timezone, NOW),
     )
     .correlate(Membership)
     .scalar_subquery()

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
 from prontia.i18n import Locale
@@ -73,3 +74,28 @@ class FailedAttempt(Row, table=True):
     __tablename__ = "failed_attempt"
 
     key_hash: str = Field(index=True)
+
+
+class CodePurpose(StrEnum):
+    EMAIL_CONFIRMATION = "email_confirmation"
+    PASSWORD_RESET = "password_reset"
+
+
+class MailedCode(Row, table=True):
+    __tablename__ = "mailed_code"
+
+    user_id: UUID = Field(foreign_key="user_account.id", index=True)
+    purpose: CodePurpose = Field(sa_type=create_enum_type(CodePurpose))
+    email: str
+    code_hash: str
+    expires_at: datetime
+
+
+class LinkCode(ClinicRow, table=True):
+    __tablename__ = "link_code"
+
+    code_hash: str = Field(unique=True)
+    # The serialized MembershipInput that redeeming the code grants.
+    membership_input: dict[str, object] = Field(sa_type=JSONB)
+    expires_at: datetime
+    redeemed_by: UUID | None = Field(default=None, foreign_key="user_account.id")

@@ -39,6 +39,8 @@ async def reset_password(session: AsyncSession, user: User, author: User | None)
     temporary_password = generate_temporary_password()
     await set_password(session, user, temporary_password)
     user.password_expires_at = get_now() + TEMPORARY_PASSWORD_LIFETIME
+    # Whoever held the account before must not get it back through an address that they confirmed.
+    user.email_confirmed_at = None
     await record_account_event(session, user, AuditAction.PASSWORD_RESET, author)
     return temporary_password
 

@@ -1,11 +1,11 @@
 """Password rules and hashing."""
 
 import asyncio
-import secrets
 from concurrent.futures import ThreadPoolExecutor
 
 import bcrypt
 
+from prontia.accounts.codes import generate_code
 from prontia.accounts.errors import InvalidPasswordError
 from prontia.config import get_settings
 
@@ -27,9 +27,7 @@ def validate_password(password: str) -> str:
 
 
 def generate_temporary_password() -> str:
-    return "".join(
-        secrets.choice(TEMPORARY_PASSWORD_ALPHABET) for _ in range(TEMPORARY_PASSWORD_LENGTH)
-    )
+    return generate_code(TEMPORARY_PASSWORD_ALPHABET, TEMPORARY_PASSWORD_LENGTH)
 
 
 async def hash_password(password: str) -> str:

@@ -54,16 +54,13 @@ async def add_membership(
 ) -> Membership:
     """Role 'patient' without a patient_id registers `user` as a new patient."""
     clinic = await get_clinic(session, actor)
+    await check_membership_references(session, actor, membership_input)
     await acquire_lock(session, f"add_membership:{user.id}")
     await _check_membership_is_new(session, actor, user, membership_input)
     membership = Membership.model_validate(
         membership_input, update={"clinic_id": clinic.id, "user_id": user.id}
     )
-    if membership.professional_id is not None:
-        await get_row(session, actor, Professional, membership.professional_id)
-    if membership.patient_id is not None:
-        await get_row(session, actor, Patient, membership.patient_id)
-    elif membership.role is Role.PATIENT:
+    if membership.role is Role.PATIENT and membership.patient_id is None:
         membership.patient_id = await _register_patient(session, actor, user)
     session.add(membership)
     await session.flush()
@@ -77,6 +74,15 @@ async def add_membership(
         details={"role": membership.role},
     )
     return membership
+
+
+async def check_membership_references(
+    session: AsyncSession, actor: Actor, membership_input: MembershipInput
+) -> None:
+    if membership_input.professional_id is not None:
+        await get_row(session, actor, Professional, membership_input.professional_id)
+    if membership_input.patient_id is not None:
+        await get_row(session, actor, Patient, membership_input.patient_id)
 
 
 async def _check_membership_is_new(

@@ -1,9 +1,10 @@
 from fastapi import APIRouter, status
 
-from prontia.accounts import authentication, password_changes, profile
+from prontia.accounts import authentication, link_codes, password_changes, profile
 from prontia.accounts.schemas import (
     AccountRead,
     AuthResponse,
+    CodeRequest,
     LoginRequest,
     PasswordChangeRequest,
     RefreshTokenRequest,
@@ -46,4 +47,12 @@ async def get_account(session: Session, user: CurrentUser) -> AccountRead:
 @router.patch("/me")
 async def update_user(session: Session, user: CurrentUser, request: UserUpdate) -> AccountRead:
     profile.update_user(user, request)
+    return await profile.get_account(session, user)
+
+
+@router.post("/me/memberships")
+async def redeem_link_code(
+    session: Session, user: CurrentUser, request: CodeRequest
+) -> AccountRead:
+    await link_codes.redeem_link_code(session, user, request.code)
     return await profile.get_account(session, user)

@@ -1,7 +1,7 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, EmailStr, Field, model_validator
 
 from prontia.accounts.models import Relationship
 from prontia.accounts.passwords import validate_password
@@ -36,6 +36,33 @@ class PasswordChangeRequest(ApiModel):
     new_password: NewPassword
 
 
+class ResetCodeRequest(ApiModel):
+    login: Login
+
+
+class CodeRequest(ApiModel):
+    code: ShortText
+
+
+class PasswordResetRequest(CodeRequest):
+    login: Login
+    new_password: NewPassword
+
+
+class EmailChangeRequest(ApiModel):
+    email: EmailStr
+    password: SecretText
+
+
+class MailStatusRead(ApiModel):
+    is_mail_enabled: bool
+
+
+class RecoveryEmailRead(MailStatusRead):
+    email: str | None
+    is_confirmed: bool
+
+
 class UserUpdate(ApiModel):
     locale: Locale | None = None
     biometric_enabled: bool | None = None
@@ -51,6 +78,8 @@ class MembershipInput(ApiModel):
     role: Role
     patient_id: UUID | None = None
     professional_id: UUID | None = None
+    relationship: Relationship | None = None
+    ends_at_adulthood: bool = False
 
     @model_validator(mode="after")
     def check_role(self) -> Self:
@@ -58,6 +87,8 @@ class MembershipInput(ApiModel):
             raise InvalidInputError("professionalId", reason="not allowed for role 'patient'")
         if self.role is not Role.PATIENT and self.patient_id is not None:
             raise InvalidInputError("patientId", reason=f"not allowed for role '{self.role}'")
+        if self.relationship is not None and self.patient_id is None:
+            raise InvalidInputError("patientId", reason="required with a relationship")
         return self
 
 

@@ -1,7 +1,10 @@
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from prontia.clock import get_today
+from prontia.home.pending_items import load_pending_items
 from prontia.home.schemas import BookingDefaults, PatientHomeRead
+from prontia.patients.access import resolve_patient_id
 from prontia.queries import build_scope_condition
 from prontia.scheduling.models import Appointment
 from prontia.scheduling.reading import (
@@ -14,7 +17,10 @@ from prontia.scope import ClinicScope
 
 
 async def get_patient_home(session: AsyncSession, scope: ClinicScope) -> PatientHomeRead:
+    patient_id = resolve_patient_id(scope, None)
+    pending_items = await load_pending_items(session, [patient_id], get_today(scope.timezone))
     return PatientHomeRead(
+        pending_items=pending_items[patient_id],
         next_appointment=await _find_next_appointment(session, scope),
         booking_defaults=await _find_booking_defaults(session, scope),
     )

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.accounts.memberships import IS_MEMBERSHIP_IN_FORCE
 from prontia.accounts.models import Membership
+from prontia.notifications.mail import enqueue_notification_mail
 from prontia.notifications.models import Notification, NotificationKind
 from prontia.scope import Actor
 
@@ -27,6 +28,7 @@ async def notify_patient(
 ) -> None:
     """Notify the patient and their guardians, except `actor`."""
     await _notify_members(session, actor, col(Membership.patient_id) == patient_id, content)
+    await enqueue_notification_mail(session, patient_id, content.kind, content.details)
 
 
 async def notify_professional(

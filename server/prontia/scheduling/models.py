@@ -1,4 +1,3 @@
-import secrets
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -6,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index
 from sqlmodel import Field
 
+from prontia.accounts.codes import generate_code
 from prontia.tables import IdempotentRow, create_enum_type
 
 # Omits 0, 1, V and every letter that resembles a digit.
@@ -23,7 +23,7 @@ class AppointmentStatus(StrEnum):
 
 
 def generate_check_in_code() -> str:
-    return "".join(secrets.choice(CHECK_IN_CODE_ALPHABET) for _ in range(CHECK_IN_CODE_LENGTH))
+    return generate_code(CHECK_IN_CODE_ALPHABET, CHECK_IN_CODE_LENGTH)
 
 
 class Appointment(IdempotentRow, table=True):

@@ -14,6 +14,7 @@ import Header from '../../components/layout/Header';
 import Hero from '../../components/layout/Hero';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
+import WaitlistLink from '../../components/waitlist/WaitlistLink';
 import type {ScreenProps} from '../../types/navigation';
 import AppointmentChanges from './AppointmentChanges';
 
@@ -45,6 +46,13 @@ const MyAppointmentScreen: FC<ScreenProps<'MyAppointment'>> = ({route}) => {
             <AppointmentSummaryCard appointment={appointment} />
             <ClinicTimeNotice />
             <AppointmentChanges appointment={appointment} />
+            {appointment.status === 'scheduled' && (
+              <WaitlistLink
+                appointmentId={appointment.id}
+                professionalId={appointment.professionalId}
+                serviceId={appointment.serviceId}
+              />
+            )}
             <ClinicCard />
           </ScrollContent>
         )}

@@ -9,6 +9,7 @@ import QueryView from '../../components/feedback/QueryView';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
+import WaitlistLink from '../../components/waitlist/WaitlistLink';
 import {useCatalog} from '../../hooks/useCatalog';
 import type {ScreenProps} from '../../types/navigation';
 import BookingButton from './BookingButton';
@@ -80,6 +81,7 @@ const BookAppointmentScreen: FC<ScreenProps<'BookAppointment'>> = ({
                   selectedStart={start}
                   onSelect={setStart}
                 />
+                <WaitlistLink {...criteria} />
               </>
             ) : (
               <EmptyState

@@ -1,3 +1,4 @@
 import type {FeatureScreens} from '../../types/navigation';
+import FamilyScreen from './FamilyScreen';
 
-export const familyScreens: FeatureScreens = {};
+export const familyScreens: FeatureScreens = {patient: {Family: FamilyScreen}};

@@ -17,6 +17,7 @@ import {useServiceIcon} from '../../hooks/useServiceIcon';
 import type {ScreenProps} from '../../types/navigation';
 import NextAppointmentCard from './NextAppointmentCard';
 import NoAppointmentCard from './NoAppointmentCard';
+import PendingItemList from './PendingItemList';
 
 const HomeScreen: FC<ScreenProps<'Home'>> = ({navigation}) => {
   const {t} = useTranslation();
@@ -66,6 +67,7 @@ const HomeScreen: FC<ScreenProps<'Home'>> = ({navigation}) => {
             },
           ]}
         />
+        {query.data && <PendingItemList items={query.data.pendingItems} />}
         <ClinicTimeNotice />
         <SectionHeader title={t('home.yourClinic')} />
         <ClinicCard />

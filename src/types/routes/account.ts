@@ -1,5 +1,6 @@
 export type AccountRoutes = {
   ForgotPassword: undefined;
+  ResetPassword: {login: string};
   RecoveryEmail: undefined;
   AddClinic: undefined;
 };
