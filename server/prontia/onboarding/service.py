@@ -1,7 +1,9 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from prontia.anamnesis.templates import create_default_template
 from prontia.clinics import administration
 from prontia.clinics.models import Clinic
+from prontia.documents.starter_templates import create_starter_templates
 from prontia.onboarding.schemas import ClinicDefinition
 from prontia.scope import create_system_actor
 
@@ -20,4 +22,6 @@ async def onboard_clinic(session: AsyncSession, definition: ClinicDefinition) ->
         administration.create_issuer(session, actor, issuer)
     if definition.pix is not None:
         administration.create_pix_account(session, actor, definition.pix)
+    await create_default_template(session, clinic)
+    create_starter_templates(session, clinic)
     return clinic
