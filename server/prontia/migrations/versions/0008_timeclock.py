@@ -23,6 +23,12 @@ def upgrade() -> None:
         sa.Column("distance_m", sa.Float(), nullable=True),
         sa.Column("accepted", sa.Boolean(), nullable=False),
         sa.Column("rejection_reason", sa.String(32), nullable=True),
+        sa.Column("added_by_name", sa.String(), nullable=True),
+        sa.Column("add_reason", sa.String(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by_name", sa.String(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("confirmed_shift_start", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["clinic_id"], ["clinic.id"]),
         sa.ForeignKeyConstraint(["user_id"], ["user_account.id"]),
         sa.PrimaryKeyConstraint("id"),
@@ -30,3 +36,8 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_clock_entry_clinic_id_user_id_at"), "clock_entry", ["clinic_id", "user_id", "at"]
     )
+    op.execute("""
+        CREATE TRIGGER reject_change
+        BEFORE DELETE OR UPDATE OF user_id, kind, at, lat, lng, accuracy_m, distance_m, accepted
+        ON clock_entry FOR EACH STATEMENT EXECUTE FUNCTION reject_change()
+    """)

@@ -1,0 +1,65 @@
+"""The pairing of clock entries into shifts, and the hours that each shift counts."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from enum import StrEnum
+
+from prontia.clock import get_now
+from prontia.timeclock.models import ClockEntry, ClockKind
+
+MAX_SHIFT_DURATION = timedelta(hours=13)
+
+
+class ShiftFlag(StrEnum):
+    TOO_LONG = "too_long"
+    MISSING_IN = "missing_in"
+    MISSING_OUT = "missing_out"
+
+
+@dataclass(frozen=True)
+class Shift:
+    # A clock-in and a clock-out, or only one of them.
+    entries: list[ClockEntry]
+    is_latest: bool
+
+    @property
+    def start(self) -> datetime | None:
+        return self.entries[0].at if self.entries[0].kind is ClockKind.IN else None
+
+    @property
+    def end(self) -> datetime | None:
+        return self.entries[-1].at if self.entries[-1].kind is ClockKind.OUT else None
+
+    @property
+    def is_confirmed(self) -> bool:
+        return self.start is not None and self.start == self.entries[-1].confirmed_shift_start
+
+    @property
+    def flag(self) -> ShiftFlag | None:
+        if self.start is None:
+            return ShiftFlag.MISSING_IN
+        is_too_long = (self.end or get_now()) - self.start > MAX_SHIFT_DURATION
+        if self.end is None:
+            return ShiftFlag.MISSING_OUT if is_too_long or not self.is_latest else None
+        return ShiftFlag.TOO_LONG if is_too_long and not self.is_confirmed else None
+
+    @property
+    def worked_minutes(self) -> int:
+        """Ignore seconds, so that the result agrees with the times that a timesheet shows."""
+        if self.start is None or self.end is None or self.flag is not None:
+            return 0
+        return (self.end - self.start.replace(second=0, microsecond=0)) // timedelta(minutes=1)
+
+
+def build_shifts(entries: Iterable[ClockEntry]) -> list[Shift]:
+    """Pair one user's `entries`, given in time order. Only a correction breaks the alternation."""
+    groups: list[list[ClockEntry]] = []
+    for entry in entries:
+        if not entry.is_counted:
+            continue
+        if entry.kind is ClockKind.OUT and groups and groups[-1][-1].kind is ClockKind.IN:
+            groups[-1].append(entry)
+        else:
+            groups.append([entry])
+    return [Shift(group, is_latest=group is groups[-1]) for group in groups]
