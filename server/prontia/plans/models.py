@@ -19,10 +19,14 @@ class PlanStatus(StrEnum):
 
 
 class TreatmentPlan(IdempotentRow, table=True):
+    """A trigger returns a proposed plan to draft when its quote document is withdrawn."""
+
     __tablename__ = "treatment_plan"
     __table_args__ = (
         Index(None, "patient_id", "created_at", "id"),
         Index(None, "clinic_id", "status", "created_at", "id"),
+        Index(None, "clinic_id", "created_at", "id"),
+        Index(None, "clinic_id", "quoted_at"),
     )
 
     appointment_id: UUID = Field(foreign_key="appointment.id")
@@ -31,10 +35,15 @@ class TreatmentPlan(IdempotentRow, table=True):
     title: str
     total: Decimal = Field(sa_type=MONEY_TYPE)
     status: PlanStatus = Field(default=PlanStatus.DRAFT, sa_type=create_enum_type(PlanStatus))
-    quote_document_id: UUID | None = Field(default=None, foreign_key="document.id")
+    quote_document_id: UUID | None = Field(default=None, foreign_key="document.id", index=True)
     # The time of the latest quote. Declining or editing the plan keeps it.
     quoted_at: datetime | None = None
     approved_at: datetime | None = None
+    # Set from the decline of a quote until the next quote.
+    declined_at: datetime | None = None
+    contract_document_id: UUID | None = Field(
+        default=None, foreign_key="document.id", ondelete="SET NULL", index=True
+    )
 
 
 class PlanItem(ClinicRow, table=True):
@@ -48,3 +57,7 @@ class PlanItem(ClinicRow, table=True):
     qty: int
     unit_price: Decimal = Field(sa_type=MONEY_TYPE)
     completed_at: datetime | None = None
+
+    @property
+    def subtotal(self) -> Decimal:
+        return self.qty * self.unit_price
