@@ -1,0 +1,43 @@
+import type {FC, PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Column from '../../components/layout/Column';
+import Row from '../../components/layout/Row';
+import {useFormatter} from '../../hooks/useFormatter';
+import {COMPACT_MAX_FONT_SCALE, spacing} from '../../theme/tokens';
+
+/** A footer's row: the plan's total beside the main action. */
+const TotalBar: FC<PropsWithChildren<{total: string}>> = ({
+  total,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatter();
+  return (
+    <Row wraps style={styles.bar}>
+      <Column accessible aria-live="polite">
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {t('plans.total')}
+        </AppText>
+        <AppText
+          variant="title"
+          isTabular
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatMoney(total)}
+        </AppText>
+      </Column>
+      <View style={styles.action}>{children}</View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {columnGap: spacing.lg},
+  action: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+});
+
+export default TotalBar;
