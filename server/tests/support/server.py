@@ -29,11 +29,13 @@ def is_healthy(url):
 
 
 @contextmanager
-def run_server(worker_count=1):
+def run_server(worker_count=1, python_path=sys.executable, **process_options):
     port = find_free_port()
-    command = [sys.executable, "-m", "uvicorn", "prontia.main:create_app", "--factory"]
+    command = [python_path, "-m", "uvicorn", "prontia.main:create_app", "--factory"]
     options = [f"--port={port}", f"--workers={worker_count}", "--timeout-worker-healthcheck=60"]
-    with subprocess.Popen([*command, *options, "--log-level=warning"]) as process:
+    with subprocess.Popen(
+        [*command, *options, "--log-level=warning"], **process_options
+    ) as process:
         try:
             url = f"http://127.0.0.1:{port}"
             wait_until(lambda: is_healthy(url))
