@@ -3,6 +3,8 @@ import type {PatientReference} from '../patients';
 export type DocumentsRoutes = {
   MyDocuments: undefined;
   Document: {documentId: string};
+  SignaturePad: {documentId: string};
+  SignatureConfirmation: {documentId: string};
   /** Downloads and shows the PDF at an API `path`. */
   Pdf: {path: string; title: string};
   ClinicalNoteForm: {

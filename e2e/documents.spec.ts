@@ -1,0 +1,144 @@
+import type {Member} from './support/clinic';
+import {releaseDocument} from './support/documents';
+import {expect, test} from './support/fixtures';
+import type {Phone} from './support/phone';
+import {drawSignature} from './support/signature';
+
+const openForm = (
+  phone: Phone,
+  name: string,
+  type: string,
+  {patientId}: Member,
+) =>
+  phone.openScreen(name, {type, patient: {id: patientId, name: 'Ana Ribeiro'}});
+
+test('staff issue a contract, signed for the clinic', async ({
+  backend,
+  staff,
+  patient,
+  phone,
+}) => {
+  await backend.runSql(
+    "UPDATE patient SET tax_id = '52998224725' WHERE id = $1",
+    patient.patientId,
+  );
+  await phone.logIn(staff);
+  await phone.openScreen('PendingSignatures');
+  await phone.getButton('Add a document').click();
+  await phone.getButton('New contract').click();
+  await phone.getButton(/^Patient$/).click();
+  await phone.getButton('Ana Ribeiro').click();
+  await phone.getButton('Preview').click();
+  await expect(phone.getText(/Ana Ribeiro, CPF 529.982.247-25/)).toBeVisible();
+  await phone.getButton('Sign and release').click();
+  await drawSignature(phone);
+
+  await phone.getButton('Submit signature').click();
+
+  await expect(phone.getText('1 of 2 signatures')).toBeVisible();
+  expect((await patient.api.get('/documents')).items).toMatchObject([
+    {
+      status: 'pending_signature',
+      signatures: [{onBehalfOf: 'Aurora Odontologia Ltda.'}],
+    },
+  ]);
+});
+
+test('the preview names a missing value and disables release', async ({
+  staff,
+  patient,
+  phone,
+}) => {
+  await phone.logIn(staff);
+  await openForm(phone, 'IssueDocument', 'contract', patient);
+
+  await phone.getButton('Preview').click();
+
+  await expect(phone.getText("Missing: patient's CPF")).toBeVisible();
+  await expect(phone.getButton('Release only')).toBeDisabled();
+});
+
+test('an unsent evaluation survives a restart', async ({
+  clinician,
+  patient,
+  phone,
+}) => {
+  await phone.logIn(clinician);
+  await openForm(phone, 'ClinicalNoteForm', 'evaluation', patient);
+  await phone.getField('Findings and plan').fill('Caries on tooth 36');
+  await phone.waitUntilStored('Caries on tooth 36');
+
+  await phone.launchApp();
+
+  await expect(phone.getTab('Agenda')).toBeVisible();
+  await openForm(phone, 'ClinicalNoteForm', 'evaluation', patient);
+  await expect(phone.getField('Findings and plan')).toHaveValue(
+    'Caries on tooth 36',
+  );
+});
+
+test('a prescription that is edited after a failed release is stored once', async ({
+  clinician,
+  patient,
+  phone,
+}) => {
+  const releasePrescription = async () => {
+    await phone.getButton('Release').click();
+    await phone.sheet.getByRole('button', {name: 'Release'}).click();
+  };
+  await phone.logIn(clinician);
+  await openForm(phone, 'ClinicalNoteForm', 'prescription', patient);
+  await phone.getField('Medicine').fill('Amoxicillin');
+  await phone.getField('Dose').fill('250 mg');
+  await phone.getField('Directions').fill('Every 8 hours');
+  await phone.page.route(/\/release$/, route => route.fulfill({status: 500}), {
+    times: 1,
+  });
+  await releasePrescription();
+  await expect(phone.toast).toContainText('Something went wrong');
+  await phone.getField('Dose').fill('500 mg');
+
+  await releasePrescription();
+
+  await expect(phone.toast).toContainText('Released to the patient');
+  expect((await clinician.api.get('/documents')).items).toMatchObject([
+    {status: 'released', medicines: [{dose: '500 mg'}]},
+  ]);
+  expect(await phone.readStorage()).not.toContain('draft/');
+});
+
+test('the author edits a saved draft', async ({clinician, patient, phone}) => {
+  const draft = await clinician.api.post('/documents', {
+    patientId: patient.patientId,
+    type: 'procedure',
+    title: 'Filling',
+    body: 'Tooth 36',
+  });
+  await phone.logIn(clinician);
+  await phone.openScreen('Document', {documentId: draft.id});
+  await phone.getButton('Edit draft').click();
+  await phone.getField('What was done').fill('Tooth 37');
+
+  await phone.getButton('Save draft').click();
+
+  await expect(phone.getButton('Release to the patient')).toBeVisible();
+  await expect(phone.getText('Tooth 37')).toBeVisible();
+});
+
+test('staff withdraw a contract with a reason', async ({
+  staff,
+  patient,
+  phone,
+}) => {
+  await releaseDocument(staff, patient);
+  await phone.logIn(staff);
+  await phone.openScreen('PendingSignatures');
+  await phone.getButton('Ana Ribeiro').click();
+  await phone.getButton('Withdraw document').click();
+  await phone.getField('Reason').fill('Wrong price');
+
+  await phone.sheet.getByRole('button', {name: 'Withdraw document'}).click();
+
+  await expect(phone.getText(/· Wrong price$/)).toBeVisible();
+  expect((await patient.api.get('/documents')).items).toEqual([]);
+});
