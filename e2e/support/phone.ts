@@ -12,6 +12,8 @@ declare global {
 type Name = string | RegExp;
 
 const API_PATTERN = '**/api/**';
+// In a browser, the tab navigator puts inactive tabs behind the active one instead of hiding them.
+const OUTSIDE_INACTIVE_TABS = ':not([style*="z-index: -1"] *)';
 
 /** The app on one phone. Screens below the top one stay mounted, so lookups skip hidden text. */
 export class Phone {
@@ -24,7 +26,10 @@ export class Phone {
   }
 
   getText(text: Name) {
-    return this.page.getByText(text, {exact: true}).filter({visible: true});
+    return this.page
+      .getByText(text, {exact: true})
+      .filter({visible: true})
+      .and(this.page.locator(OUTSIDE_INACTIVE_TABS));
   }
 
   getButton(name: Name) {
