@@ -10,6 +10,7 @@ import HomeHeader from '../../components/layout/HomeHeader';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import SectionHeader from '../../components/layout/SectionHeader';
+import ActivePlans from '../../components/plans/ActivePlans';
 import {useAppointmentRange} from '../../hooks/useAppointmentRange';
 import {useToday} from '../../hooks/useNow';
 import {useMembership} from '../../state/session';
@@ -60,6 +61,7 @@ const TodayScreen: FC<ScreenProps<'Today'>> = ({navigation}) => {
             />
           )}
         </QueryView>
+        <ActivePlans />
         <FollowUpRows />
       </ScrollContent>
     </Screen>

@@ -12,6 +12,9 @@ export type AgendaRoutes = {
     professionalId?: string;
     serviceId?: string;
     start?: string;
+    date?: string;
     isWalkIn?: boolean;
   };
+  MoveAppointment: {appointmentId: string};
+  BlockForm: {date: string; professionalId?: string};
 };

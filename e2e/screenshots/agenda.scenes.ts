@@ -1,0 +1,160 @@
+import {
+  getAgendaCard,
+  getGridPoint,
+  openAgenda,
+  pickValue,
+  startCardDrag,
+} from '../support/agenda';
+import {CLINIC_DEFINITION, createClinic} from '../support/clinic';
+import {getClinicDate, getClinicInstant} from '../support/clinicTime';
+import {expect, test} from '../support/fixtures';
+import {
+  captureScene,
+  demoTest,
+  failRequests,
+  getDemoCredentials,
+  stallRequests,
+} from './capture';
+
+const APPOINTMENT_LIST = /\/api\/appointments\?/;
+
+demoTest('today and the agenda', async ({phone}) => {
+  await phone.logIn(getDemoCredentials('marina.souza'));
+  await captureScene(phone, 'today');
+  await phone.getButton('Whole clinic').click();
+  await phone.getButton('Pending signatures').scrollIntoViewIfNeeded();
+  await captureScene(phone, 'today-follow-up');
+  await phone.getTab('Agenda').click();
+  await captureScene(phone, 'agenda-day');
+  await phone.getButton(/\d waiting/).click();
+  await captureScene(phone, 'agenda-queue');
+  await phone.getButton('Close').click();
+  await phone.getButton('Filter agenda').click();
+  await captureScene(phone, 'agenda-filter');
+  await phone.getOption('Everyone').click();
+  await phone.getOption(/^Week/).click();
+  await captureScene(phone, 'agenda-week');
+  await phone.setAirplaneMode(true);
+  await captureScene(phone, 'agenda-offline');
+});
+
+test('an empty day', async ({staff, phone}) => {
+  await phone.logIn(staff);
+  await captureScene(phone, 'today-empty');
+  await phone.getTab('Agenda').click();
+  await captureScene(phone, 'agenda-empty');
+  await phone.getButton('Add to agenda').click();
+  await captureScene(phone, 'agenda-add');
+  await phone.getButton('Close').click();
+  await phone.getTab('Today').click();
+  await phone.setAirplaneMode(true);
+  await captureScene(phone, 'today-offline');
+});
+
+test('a day without a response', async ({staff, phone}) => {
+  await stallRequests(phone, APPOINTMENT_LIST);
+  await phone.logIn(staff);
+  await captureScene(phone, 'today-loading');
+  await phone.getTab('Agenda').click();
+  await captureScene(phone, 'agenda-loading');
+  await failRequests(phone, APPOINTMENT_LIST);
+  await phone.launchApp();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScene(phone, 'today-error');
+  await phone.getTab('Agenda').click();
+  await captureScene(phone, 'agenda-error');
+});
+
+test('dragging and blocking', async ({clinic, patient, staff, phone}) => {
+  await clinic.bookAppointment(patient, getClinicInstant(1, '08:00'));
+  await openAgenda(phone, staff);
+  await pickValue(phone, 'Go to date', getClinicDate(1));
+  await startCardDrag(phone, getAgendaCard(phone, 'Ana Ribeiro'));
+  const {x, y} = await getGridPoint(phone, 'Dr. Rafael Lima', '09:00');
+  await phone.page.mouse.move(x, y, {steps: 5});
+  await captureScene(phone, 'agenda-dragging');
+  await phone.page.mouse.up();
+  await captureScene(phone, 'agenda-drop');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Add to agenda').click();
+  await phone.getButton('Block time').click();
+  await phone.getButton('Block time').click();
+  await captureScene(phone, 'block-form-invalid');
+  await phone.getField('Reason').fill('Team meeting');
+  await pickValue(phone, 'Starts', '08:30');
+  await pickValue(phone, 'Ends', '10:00');
+  await captureScene(phone, 'block-form');
+  await phone.getButton('Block time').click();
+  await expect(phone.getHeading('Time blocked')).toBeVisible();
+  await captureScene(phone, 'block-affected');
+  await phone.getButton('Done').click();
+  await phone.getButton('Team meeting').last().click();
+  await captureScene(phone, 'block-remove');
+});
+
+test.describe('in another time zone', () => {
+  test.use({timezoneId: 'Asia/Kathmandu'});
+
+  test('ten professionals with a hundred appointments', async ({
+    backend,
+    phone,
+  }) => {
+    const names = [
+      'Alice',
+      'Bento',
+      'Cecília',
+      'Davi',
+      'Elisa',
+      'Fábio',
+      'Gabriela',
+      'Heitor',
+      'Isadora',
+      'Joaquim',
+    ];
+    const clinic = await createClinic(backend, {
+      professionals: names.map(name => ({
+        ...CLINIC_DEFINITION.professionals[0],
+        name: `Dr. ${name} Moraes`,
+      })),
+    });
+    const staff = await clinic.createMember('staff', 'Paula Nunes');
+    const times = [
+      '07:30',
+      '08:00',
+      '08:15',
+      '09:00',
+      '10:30',
+      '13:00',
+      '14:00',
+      '15:00',
+      '16:00',
+      '17:00',
+    ];
+    for (const [index, professionalId] of clinic.professionalIds.entries()) {
+      const patient = await staff.api.post('/patients', {
+        name: `${names.at(-index)} de Albuquerque Vasconcelos`,
+      });
+      const bookAt = (time: string, durationMinutes: number) =>
+        clinic.bookAppointment(staff, getClinicInstant(1, time), {
+          professionalId,
+          patientId: patient.id,
+          durationMinutes,
+          allowOutsideHours: true,
+        });
+      const cancelled = await bookAt('09:00', 60);
+      await staff.api.post(`/appointments/${cancelled.id}/cancel`);
+      await Promise.all(
+        times.map(time => bookAt(time, time < '09:00' ? 15 : 45)),
+      );
+    }
+    await openAgenda(phone, staff);
+    await pickValue(phone, 'Go to date', getClinicDate(1));
+    await phone.getButton('Filter agenda').click();
+    await phone.getOption('Show').click();
+    await phone.getButton(/07:30.*Joaquim Moraes/).scrollIntoViewIfNeeded();
+    await expect(
+      phone.getButton('Dr. Joaquim Moraes, see the week'),
+    ).toBeInViewport();
+    await captureScene(phone, 'agenda-crowded');
+  });
+});

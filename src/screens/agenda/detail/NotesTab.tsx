@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import Input from '../../../components/form/Input';
+import Card from '../../../components/layout/Card';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import SectionHeader from '../../../components/layout/SectionHeader';
+import Shortcuts from '../../../components/Shortcuts';
+import {useMembership} from '../../../state/session';
+import type {PatientReference} from '../../../types/patients';
+import {MAX_NOTES_LENGTH} from '../textLimits';
+import NotesConflictCard from './NotesConflictCard';
+import type {NotesEditor} from './useNotesEditor';
+
+const CLINICAL_NOTES = [
+  {type: 'evaluation', icon: 'file-document-edit-outline'},
+  {type: 'procedure', icon: 'clipboard-pulse-outline'},
+  {type: 'prescription', icon: 'pill'},
+] as const;
+
+interface Props {
+  patient: PatientReference;
+  editor: NotesEditor;
+}
+
+const NotesTab: FC<Props> = ({patient, editor}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const canPrescribe = useMembership().professionalId !== null;
+  const shortcuts = CLINICAL_NOTES.filter(
+    ({type}) => canPrescribe || type !== 'prescription',
+  ).map(({type, icon}) => ({
+    icon,
+    label: t(`agenda.clinicalNotes.${type}`),
+    onPress: () => navigation.navigate('ClinicalNoteForm', {patient, type}),
+  }));
+  // Merging two versions can exceed the limit that the input enforces.
+  const isTooLong = editor.text.length > MAX_NOTES_LENGTH;
+
+  return (
+    <ScrollContent>
+      <Card>
+        <Input
+          label={t('agenda.notes.label')}
+          hint={t(
+            editor.hasDraft ? 'agenda.notes.draftHint' : 'agenda.notes.hint',
+          )}
+          error={
+            isTooLong
+              ? t('agenda.notes.tooLong', {limit: MAX_NOTES_LENGTH})
+              : undefined
+          }
+          value={editor.text}
+          onChangeText={editor.changeText}
+          readOnly={editor.isPending}
+          multiline
+          maxLength={Math.max(MAX_NOTES_LENGTH, editor.text.length)}
+        />
+      </Card>
+      {editor.conflict && <NotesConflictCard conflict={editor.conflict} />}
+      <SectionHeader title={t('agenda.clinicalNotes.title')} />
+      <Shortcuts shortcuts={shortcuts} />
+    </ScrollContent>
+  );
+};
+
+export default NotesTab;

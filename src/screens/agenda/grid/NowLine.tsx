@@ -1,0 +1,44 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStyles} from '../../../context/ThemeContext';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {useNow} from '../../../hooks/useNow';
+import type {Theme} from '../../../theme/theme';
+import type {GridColumn} from './columns';
+import type {Geometry} from './geometry';
+import {parseMinute} from './minutes';
+
+interface Props {
+  columns: GridColumn[];
+  geometry: Geometry;
+}
+
+/** Crosses today's columns at the current time. */
+const NowLine: FC<Props> = ({columns, geometry}) => {
+  const styles = useStyles(createStyles);
+  const {formatTime, getClinicDate} = useFormatter();
+  const now = useNow();
+  const today = getClinicDate(now);
+  const isToday = ({date}: GridColumn): boolean => date === today;
+  if (!columns.some(isToday)) {
+    return null;
+  }
+  const frame = {
+    top: parseMinute(formatTime(now)) * geometry.minuteHeight,
+    left: columns.findIndex(isToday) * geometry.columnWidth,
+    width: columns.filter(isToday).length * geometry.columnWidth,
+  };
+  return <View style={[styles.line, frame]} />;
+};
+
+const createStyles = ({tones}: Theme) =>
+  StyleSheet.create({
+    line: {
+      position: 'absolute',
+      height: 2,
+      backgroundColor: tones.error.text,
+      pointerEvents: 'none',
+    },
+  });
+
+export default NowLine;

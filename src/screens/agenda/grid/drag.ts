@@ -1,0 +1,78 @@
+/** The arithmetic of dragging a card. These functions run on the UI thread. */
+import type {Geometry} from './geometry';
+import {DAY_MINUTES} from './minutes';
+
+const STEP_MINUTES = 15;
+const EDGE_SIZE = 48;
+const MIN_TRANSLATION = 12;
+const MAX_POINTS_PER_MS = 0.5;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface DragState {
+  /** The start of the dragged card. */
+  startMinute: number;
+  /** The pointer's position in the grid's content when the drag began. */
+  origin: Point;
+  initialScroll: Point;
+  translation: Point;
+}
+
+export interface DropTarget {
+  columnIndex: number;
+  minute: number;
+  hasMoved: boolean;
+}
+
+export const ZERO_POINT: Point = {x: 0, y: 0};
+
+export const getDropTarget = (
+  {startMinute, origin, initialScroll, translation}: DragState,
+  scroll: Point,
+  {columnWidth, columnCount, minuteHeight}: Geometry,
+): DropTarget => {
+  'worklet';
+  const x = origin.x + translation.x + scroll.x - initialScroll.x;
+  const minuteOffset =
+    (translation.y + scroll.y - initialScroll.y) / minuteHeight;
+  const roundedMinute =
+    Math.round((startMinute + minuteOffset) / STEP_MINUTES) * STEP_MINUTES;
+  const columnIndex = Math.min(
+    Math.max(Math.floor(x / columnWidth), 0),
+    columnCount - 1,
+  );
+  // A sideways drag keeps a start that is between two steps.
+  const minute =
+    Math.abs(minuteOffset) < STEP_MINUTES / 2
+      ? startMinute
+      : Math.min(Math.max(roundedMinute, 0), DAY_MINUTES - STEP_MINUTES);
+  const hasMoved =
+    minute !== startMinute ||
+    columnIndex !== Math.floor(origin.x / columnWidth);
+  return {columnIndex, minute, hasMoved};
+};
+
+/**
+ * Returns the scroll velocity on one axis, in points per millisecond, for a pointer that went down
+ * at `origin` in the viewport. It is zero unless the pointer has moved towards an edge and is near it.
+ */
+export const getEdgeVelocity = (
+  origin: number,
+  translation: number,
+  viewportLength: number,
+): number => {
+  'worklet';
+  const position = origin + translation;
+  const edgeDistance = translation < 0 ? position : viewportLength - position;
+  if (Math.abs(translation) < MIN_TRANSLATION || edgeDistance >= EDGE_SIZE) {
+    return 0;
+  }
+  return (
+    Math.sign(translation) *
+    Math.min(1 - edgeDistance / EDGE_SIZE, 1) *
+    MAX_POINTS_PER_MS
+  );
+};
