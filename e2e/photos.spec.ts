@@ -3,10 +3,13 @@ import type {Phone} from './support/phone';
 import {pickPhoto} from './support/photos';
 import {bookToday, pickTooth} from './support/plans';
 
-const getPhoto = (phone: Phone) => phone.page.getByRole('img', {name: 'X-ray · Today'});
+const getPhoto = (phone: Phone) =>
+  phone.page.getByRole('img', {name: 'X-ray · Today'});
 
 const getZoomScale = (phone: Phone) =>
-  getPhoto(phone).evaluate(element => new DOMMatrix(getComputedStyle(element).transform).a);
+  getPhoto(phone).evaluate(
+    element => new DOMMatrix(getComputedStyle(element).transform).a,
+  );
 
 const uploadAndOpenPhoto = async (phone: Phone) => {
   await pickPhoto(phone, 'Take a photo');
@@ -23,7 +26,11 @@ test.beforeEach(async ({clinic, clinician, patient, phone}) => {
   await phone.getButton('Add photos').click();
 });
 
-test('a shared photo reaches the patient, and opens after an offline restart', async ({patient, phone, secondPhone}) => {
+test('a shared photo reaches the patient, and opens after an offline restart', async ({
+  patient,
+  phone,
+  secondPhone,
+}) => {
   await uploadAndOpenPhoto(phone);
   expect((await patient.api.get('/attachments')).items).toEqual([]);
 
@@ -45,8 +52,14 @@ test('a shared photo reaches the patient, and opens after an offline restart', a
   await expect(getPhoto(secondPhone)).toBeVisible();
 });
 
-test('a failed upload keeps the photo and its details for a retry', async ({phone}) => {
-  await phone.page.route('**/attachments', route => route.fulfill({status: 500}), {times: 1});
+test('a failed upload keeps the photo and its details for a retry', async ({
+  phone,
+}) => {
+  await phone.page.route(
+    '**/attachments',
+    route => route.fulfill({status: 500}),
+    {times: 1},
+  );
   await pickPhoto(phone, 'Choose from library');
   await phone.getOption('Before').click();
   await phone.getButton('Teeth (optional)').click();
@@ -75,7 +88,11 @@ test('the viewer zooms with a pinch and with its buttons', async ({phone}) => {
   const sendTouches = (type: 'touchStart' | 'touchMove', distance: number) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: [-1, 1].map((side, id) => ({id, x: 195 + (side * distance) / 2, y: 380})),
+      touchPoints: [-1, 1].map((side, id) => ({
+        id,
+        x: 195 + (side * distance) / 2,
+        y: 380,
+      })),
     });
 
   await phone.getButton('Zoom in').click();

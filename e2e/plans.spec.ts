@@ -12,7 +12,12 @@ import {
   PLAN_ITEMS,
 } from './support/plans';
 
-test('acceptance 8: a plan of 2 × 100.00 and 1 × 50.50 is quoted at 250.50 and proposed', async ({clinic, clinician, patient, phone}) => {
+test('acceptance 8: a plan of 2 × 100.00 and 1 × 50.50 is quoted at 250.50 and proposed', async ({
+  clinic,
+  clinician,
+  patient,
+  phone,
+}) => {
   const {id: appointmentId} = await bookToday(clinic, patient);
   await phone.logIn(clinician);
   await phone.openScreen('AppointmentDetail', {appointmentId});
@@ -35,7 +40,13 @@ test('acceptance 8: a plan of 2 × 100.00 and 1 × 50.50 is quoted at 250.50 and
   ]);
 });
 
-test('a plan is quoted, accepted, split into installments and paid', async ({clinic, clinician, patient, phone, secondPhone}) => {
+test('a plan is quoted, accepted, split into installments and paid', async ({
+  clinic,
+  clinician,
+  patient,
+  phone,
+  secondPhone,
+}) => {
   await phone.logIn(clinician);
   await openNewPlan(phone, clinic, patient);
   await addPlanItem(phone, 'Crown', '1', '559.30');
@@ -51,7 +62,11 @@ test('a plan is quoted, accepted, split into installments and paid', async ({cli
   await phone.getButton('Ana Ribeiro · Crown').click();
   await phone.getButton('Split into installments').click();
   await phone.getOption('3×').click();
-  await expect(phone.sheet.getByText(/^R\$186/)).toHaveText(['R$186.44', 'R$186.43', 'R$186.43']);
+  await expect(phone.sheet.getByText(/^R\$186/)).toHaveText([
+    'R$186.44',
+    'R$186.43',
+    'R$186.43',
+  ]);
   await phone.getButton('Create installments').click();
   await phone.getButton('R$186.44').click();
   await phone.getButton('Record payment').click();
@@ -59,24 +74,36 @@ test('a plan is quoted, accepted, split into installments and paid', async ({cli
   await phone.getButton('Confirm payment').click();
 
   await expect
-    .poll(async () => (await patient.api.get('/titles', {status: 'paid'})).items)
+    .poll(
+      async () => (await patient.api.get('/titles', {status: 'paid'})).items,
+    )
     .toMatchObject([{description: 'Crown', amount: '186.44'}]);
 });
 
 test.describe('in the editor', () => {
   test.beforeEach(({clinician, phone}) => phone.logIn(clinician));
 
-  test('an invalid quantity and price are explained and kept', async ({clinic, patient, phone}) => {
+  test('an invalid quantity and price are explained and kept', async ({
+    clinic,
+    patient,
+    phone,
+  }) => {
     await openNewPlan(phone, clinic, patient);
 
     await addPlanItem(phone, 'Crown', '0', '1.234');
 
-    await expect(phone.getText('Type a whole number from 1 to 9999')).toBeVisible();
+    await expect(
+      phone.getText('Type a whole number from 1 to 9999'),
+    ).toBeVisible();
     await expect(phone.getText(/Type the amount with its cents/)).toBeVisible();
     await expect(phone.getField('Unit price')).toHaveValue('1.234');
   });
 
-  test("the server's rejection names the item and field, and can be corrected", async ({clinic, patient, phone}) => {
+  test("the server's rejection names the item and field, and can be corrected", async ({
+    clinic,
+    patient,
+    phone,
+  }) => {
     await openNewPlan(phone, clinic, patient);
     await addPlanItem(phone, 'Root\tcanal', '1', '850');
     await phone.getButton('Generate quote').click();
@@ -90,7 +117,11 @@ test.describe('in the editor', () => {
     await expect(phone.getText('Proposed')).toBeVisible();
   });
 
-  test('an unsaved plan survives a restart until it is saved', async ({clinic, patient, phone}) => {
+  test('an unsaved plan survives a restart until it is saved', async ({
+    clinic,
+    patient,
+    phone,
+  }) => {
     const params = await openNewPlan(phone, clinic, patient);
     await addPlanItem(phone, 'Crown', '1', '900');
     await phone.waitUntilStored('plan/new');
@@ -105,8 +136,15 @@ test.describe('in the editor', () => {
     expect(await phone.readStorage()).not.toContain('plan/new');
   });
 
-  test('a retry with changes after a failed quote stores one plan', async ({clinic, clinician, patient, phone}) => {
-    await phone.page.route('**/quote', route => route.fulfill({status: 500}), {times: 1});
+  test('a retry with changes after a failed quote stores one plan', async ({
+    clinic,
+    clinician,
+    patient,
+    phone,
+  }) => {
+    await phone.page.route('**/quote', route => route.fulfill({status: 500}), {
+      times: 1,
+    });
     await openNewPlan(phone, clinic, patient);
     await addPlanItem(phone, 'Crown', '1', '900');
     await phone.getButton('Generate quote').click();
@@ -116,16 +154,25 @@ test.describe('in the editor', () => {
     await phone.getButton('Generate quote').click();
 
     await expect(phone.getText('Proposed')).toBeVisible();
-    expect((await clinician.api.get('/plans')).items).toMatchObject([{total: '950.00'}]);
+    expect((await clinician.api.get('/plans')).items).toMatchObject([
+      {total: '950.00'},
+    ]);
   });
 });
 
-test('a quote that changed while the patient read it is not accepted', async ({clinic, staff, patient, phone}) => {
+test('a quote that changed while the patient read it is not accepted', async ({
+  clinic,
+  staff,
+  patient,
+  phone,
+}) => {
   const {id: planId} = await createProposedPlan(clinic, staff, patient);
   await phone.logIn(patient);
   await phone.openScreen('Plan', {planId});
   await phone.getButton('Accept quote').click();
-  await staff.api.put(`/plans/${planId}`, {items: [{...PLAN_ITEMS[0], qty: 3}, PLAN_ITEMS[1]]});
+  await staff.api.put(`/plans/${planId}`, {
+    items: [{...PLAN_ITEMS[0], qty: 3}, PLAN_ITEMS[1]],
+  });
   await staff.api.post(`/plans/${planId}/quote`);
 
   await phone.sheet.getByRole('button', {name: 'Accept quote'}).click();
@@ -135,7 +182,12 @@ test('a quote that changed while the patient read it is not accepted', async ({c
   await expect(phone.getText('Proposed')).toBeVisible();
 });
 
-test('a declined quote leaves My treatment', async ({clinic, staff, patient, phone}) => {
+test('a declined quote leaves My treatment', async ({
+  clinic,
+  staff,
+  patient,
+  phone,
+}) => {
   await createProposedPlan(clinic, staff, patient);
   await phone.logIn(patient);
   await phone.openScreen('MyTreatment');
@@ -146,7 +198,12 @@ test('a declined quote leaves My treatment', async ({clinic, staff, patient, pho
   await expect(phone.getHeading('No treatment plans yet')).toBeVisible();
 });
 
-test('a listed quote opens offline, where it cannot be accepted', async ({clinic, staff, patient, phone}) => {
+test('a listed quote opens offline, where it cannot be accepted', async ({
+  clinic,
+  staff,
+  patient,
+  phone,
+}) => {
   await createProposedPlan(clinic, staff, patient);
   await phone.logIn(patient);
   await phone.openScreen('MyTreatment');
@@ -159,7 +216,12 @@ test('a listed quote opens offline, where it cannot be accepted', async ({clinic
   await expect(phone.getButton('Accept quote Needs connection')).toBeDisabled();
 });
 
-test("a completed item appears in its tooth's history", async ({clinic, clinician, patient, phone}) => {
+test("a completed item appears in its tooth's history", async ({
+  clinic,
+  clinician,
+  patient,
+  phone,
+}) => {
   await createApprovedPlan(clinic, clinician, patient);
   await phone.logIn(clinician);
   await phone.getButton('Ana Ribeiro · Restorations').click();
@@ -176,13 +238,21 @@ test("a completed item appears in its tooth's history", async ({clinic, clinicia
   await expect(phone.sheet).toContainText('Composite fillingDone · Today');
 });
 
-test('cancelling a plan lists the installment that has a payment', async ({clinic, staff, patient, phone}) => {
+test('cancelling a plan lists the installment that has a payment', async ({
+  clinic,
+  staff,
+  patient,
+  phone,
+}) => {
   const {id: planId} = await createApprovedPlan(clinic, staff, patient);
   const {items: titles} = await staff.api.post(`/plans/${planId}/titles`, {
     installmentCount: 2,
     firstDueDate: getClinicDate(0),
   });
-  await staff.api.post(`/titles/${titles[0].id}/payments`, {amount: '125.25', paymentMethod: 'pix'});
+  await staff.api.post(`/titles/${titles[0].id}/payments`, {
+    amount: '125.25',
+    paymentMethod: 'pix',
+  });
   await phone.logIn(staff);
   await phone.openScreen('Plan', {planId});
   await phone.getButton('Plan options').click();
@@ -193,10 +263,17 @@ test('cancelling a plan lists the installment that has a payment', async ({clini
   await expect(phone.getButton('R$125.25')).toHaveCount(1);
 });
 
-test("a medical clinic's editor has no dental wording until the chart is expanded", async ({backend, phone}) => {
+test("a medical clinic's editor has no dental wording until the chart is expanded", async ({
+  backend,
+  phone,
+}) => {
   const clinic = await createClinic(backend, {platform: 'medical'});
   await phone.logIn(await clinic.createMember('staff', 'Paula Nunes'));
-  await openNewPlan(phone, clinic, await clinic.createMember('patient', 'Ana Ribeiro'));
+  await openNewPlan(
+    phone,
+    clinic,
+    await clinic.createMember('patient', 'Ana Ribeiro'),
+  );
   await phone.getButton('Add item').click();
   await expect(phone.getText(/tooth|teeth|quadrant/i)).toHaveCount(0);
 

@@ -1,7 +1,13 @@
 import {expect, test} from '../support/fixtures';
 import {pickPhoto} from '../support/photos';
 import {bookToday, pickTooth} from '../support/plans';
-import {captureScene, demoTest, failRequests, getDemoCredentials, stallRequests} from './capture';
+import {
+  captureScene,
+  demoTest,
+  failRequests,
+  getDemoCredentials,
+  stallRequests,
+} from './capture';
 
 demoTest('my photos', async ({phone}) => {
   await phone.logIn(getDemoCredentials('ana.ribeiro'), /Clínica Aurora.*Ana/);

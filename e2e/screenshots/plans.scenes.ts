@@ -7,7 +7,13 @@ import {
   openNewPlan,
   pickTooth,
 } from '../support/plans';
-import {captureScene, demoTest, failRequests, getDemoCredentials, stallRequests} from './capture';
+import {
+  captureScene,
+  demoTest,
+  failRequests,
+  getDemoCredentials,
+  stallRequests,
+} from './capture';
 
 demoTest('my treatment', async ({phone}) => {
   await phone.logIn(getDemoCredentials('ana.ribeiro'), /Clínica Aurora.*Ana/);
@@ -109,8 +115,17 @@ test('following a plan', async ({clinic, staff, patient, phone}) => {
 test('a plan in a medical clinic', async ({backend, phone}) => {
   const clinic = await createClinic(backend, {platform: 'medical'});
   await phone.logIn(await clinic.createMember('staff', 'Paula Nunes'));
-  await openNewPlan(phone, clinic, await clinic.createMember('patient', 'Ana Ribeiro'));
-  await addPlanItem(phone, 'Cardiac rehabilitation with continuous monitoring', '24', '1250');
+  await openNewPlan(
+    phone,
+    clinic,
+    await clinic.createMember('patient', 'Ana Ribeiro'),
+  );
+  await addPlanItem(
+    phone,
+    'Cardiac rehabilitation with continuous monitoring',
+    '24',
+    '1250',
+  );
   await captureScene(phone, 'plan-editor-medical');
   await phone.getButton('Cardiac').click();
   await captureScene(phone, 'plan-item-medical');

@@ -1,7 +1,11 @@
 import type {Phone} from './phone';
 
 /** Presses a source of the Add photos sheet, and picks `buffer`: by default, a screenshot. */
-export const pickPhoto = async (phone: Phone, source: string, buffer?: Buffer) => {
+export const pickPhoto = async (
+  phone: Phone,
+  source: string,
+  buffer?: Buffer,
+) => {
   const file = {
     name: 'photo.png',
     mimeType: 'image/png',

@@ -3,14 +3,23 @@ import {getClinicInstant} from './clinicTime';
 import type {Phone} from './phone';
 
 export const PLAN_ITEMS = [
-  {procedure: 'Composite filling', teeth: [16, 26], qty: 2, unitPrice: '100.00'},
+  {
+    procedure: 'Composite filling',
+    teeth: [16, 26],
+    qty: 2,
+    unitPrice: '100.00',
+  },
   {procedure: 'Bitewing X-ray', teeth: [], qty: 1, unitPrice: '50.50'},
 ];
 
 export const bookToday = (clinic: Clinic, patient: Member) =>
   clinic.bookAppointment(patient, getClinicInstant(0, '14:00'));
 
-export const createProposedPlan = async (clinic: Clinic, staff: Member, patient: Member) => {
+export const createProposedPlan = async (
+  clinic: Clinic,
+  staff: Member,
+  patient: Member,
+) => {
   const {id: appointmentId} = await bookToday(clinic, patient);
   const plan = await staff.api.post('/plans', {
     appointmentId,
@@ -20,19 +29,38 @@ export const createProposedPlan = async (clinic: Clinic, staff: Member, patient:
   return staff.api.post(`/plans/${plan.id}/quote`);
 };
 
-export const createApprovedPlan = async (clinic: Clinic, staff: Member, patient: Member) => {
-  const {id, quoteDocumentId} = await createProposedPlan(clinic, staff, patient);
+export const createApprovedPlan = async (
+  clinic: Clinic,
+  staff: Member,
+  patient: Member,
+) => {
+  const {id, quoteDocumentId} = await createProposedPlan(
+    clinic,
+    staff,
+    patient,
+  );
   return patient.api.post(`/plans/${id}/approve`, {quoteDocumentId});
 };
 
-export const openNewPlan = async (phone: Phone, clinic: Clinic, patient: Member) => {
+export const openNewPlan = async (
+  phone: Phone,
+  clinic: Clinic,
+  patient: Member,
+) => {
   const {id: appointmentId} = await bookToday(clinic, patient);
-  const params = {patient: {id: patient.patientId, name: 'Ana Ribeiro'}, appointmentId};
+  const params = {
+    patient: {id: patient.patientId, name: 'Ana Ribeiro'},
+    appointmentId,
+  };
   await phone.openScreen('NewPlan', params);
   return params;
 };
 
-export const pickTooth = async (phone: Phone, quadrant: string, name: string) => {
+export const pickTooth = async (
+  phone: Phone,
+  quadrant: string,
+  name: string,
+) => {
   await phone.getButton(quadrant).last().click();
   await phone.page.getByRole('checkbox', {name}).last().click();
 };

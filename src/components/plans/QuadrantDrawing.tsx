@@ -24,7 +24,7 @@ const PREMOLAR =
   'M5.5 22C6 15 7.5 4 10 4S14 15 14.5 22C18 26 18 33 14.5 35.5Q10 39 5.5 35.5C2 33 2 26 5.5 22Z';
 const MOLAR =
   'M3.2 22C2.5 15 2.5 8 4.5 4.5C6 2.5 7.5 14 10 15C12.5 14 14 2.5 15.5 4.5C17.5 8 17.5 15 16.8 22C19.3 26 19.3 36 15 37.5C13 38 11.5 36.3 10 36.3S7 38 5 37.5C0.7 36 0.7 26 3.2 22Z';
-const CHECK_MARK = 'M6.8 29.3L9.2 31.8L13.2 26.6';
+const CHECK_MARK_STROKES = 'l2.4 2.5l4 -5.2';
 
 const OUTLINES: Record<ToothPosition, string> = {
   1: INCISOR,
@@ -37,9 +37,14 @@ const OUTLINES: Record<ToothPosition, string> = {
   8: MOLAR,
 };
 
-const UPPER_LAYOUT = {transform: 'translate(0 1)', numberBaseline: 52};
+const UPPER_LAYOUT = {
+  transform: 'translate(0 1)',
+  checkMarkStart: 'M6.8 30.3',
+  numberBaseline: 52,
+};
 const LOWER_LAYOUT = {
   transform: `translate(0 ${HEIGHT - 1}) scale(1 -1)`,
+  checkMarkStart: 'M6.8 27.3',
   numberBaseline: 12.5,
 };
 
@@ -67,14 +72,21 @@ const QuadrantDrawing: FC<Props> = ({quadrant, marks}) => {
           return (
             <G key={tooth} transform={`translate(${index * TOOTH_WIDTH} 0)`}>
               <G
-                transform={layout.transform}
                 stroke={stroke}
                 strokeWidth={1.1}
                 strokeLinecap="round"
                 strokeLinejoin="round">
-                <Path d={OUTLINES[getToothPosition(tooth)]} fill={fill} />
+                <Path
+                  d={OUTLINES[getToothPosition(tooth)]}
+                  transform={layout.transform}
+                  fill={fill}
+                />
                 {mark === 'completed' && (
-                  <Path d={CHECK_MARK} fill="none" strokeWidth={1.6} />
+                  <Path
+                    d={layout.checkMarkStart + CHECK_MARK_STROKES}
+                    fill="none"
+                    strokeWidth={1.6}
+                  />
                 )}
               </G>
               <SvgText

@@ -280,11 +280,6 @@ export const plans = {
         es: 'Esperando la respuesta del paciente.',
       },
       patient: {
-        en: 'The clinic is waiting for your answer.',
-        pt: 'A clínica aguarda a sua resposta.',
-        es: 'La clínica espera tu respuesta.',
-      },
-      minor: {
         en: 'Your parent or guardian needs to answer this quote.',
         pt: 'Seu responsável precisa responder a este orçamento.',
         es: 'Tu madre, padre o tutor debe responder a este presupuesto.',

@@ -43,6 +43,7 @@ const PhotoView: FC<{photo: AttachmentRead}> = ({photo}) => {
                 variant="tonal"
                 label={t('common.tryAgain')}
                 onPress={refetch}
+                style={styles.retryButton}
               />
             </>
           )}
@@ -53,6 +54,7 @@ const PhotoView: FC<{photo: AttachmentRead}> = ({photo}) => {
 };
 
 const styles = StyleSheet.create({
+  retryButton: {minWidth: 200},
   status: {alignItems: 'center', justifyContent: 'center', padding: spacing.lg},
 });
 

@@ -16,6 +16,8 @@ const PlanSummaryCard: FC<{plan: PlanRead}> = ({plan}) => {
   const {formatDate} = useFormatter();
   const getDayLabel = useDayLabel();
   const audience = useAudience();
+  const awaitsAnotherUser =
+    plan.status === 'proposed' && (audience === 'staff' || !plan.canApprove);
 
   return (
     <Card>
@@ -33,13 +35,11 @@ const PlanSummaryCard: FC<{plan: PlanRead}> = ({plan}) => {
       {plan.approvedAt && (
         <PlanProgress plan={plan} label={t('plans.progressLabel')} />
       )}
-      {plan.status === 'proposed' && (
+      {awaitsAnotherUser && (
         <Notice
           tone="info"
           icon="information-outline"
-          message={t(
-            `plans.quote.waiting.${plan.canApprove ? audience : 'minor'}`,
-          )}
+          message={t(`plans.quote.waiting.${audience}`)}
         />
       )}
       {plan.status === 'draft' && plan.declinedAt && (

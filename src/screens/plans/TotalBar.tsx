@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import Column from '../../components/layout/Column';
 import Row from '../../components/layout/Row';
 import {useFormatter} from '../../hooks/useFormatter';
-import {COMPACT_MAX_FONT_SCALE, spacing} from '../../theme/tokens';
+import {COMPACT_MAX_FONT_SCALE} from '../../theme/tokens';
 
 /** A footer's row: the plan's total beside the main action. */
 const TotalBar: FC<PropsWithChildren<{total: string}>> = ({
@@ -15,7 +15,7 @@ const TotalBar: FC<PropsWithChildren<{total: string}>> = ({
   const {t} = useTranslation();
   const {formatMoney} = useFormatter();
   return (
-    <Row wraps style={styles.bar}>
+    <Row gap="lg" wraps>
       <Column accessible aria-live="polite">
         <AppText
           variant="caption"
@@ -36,7 +36,6 @@ const TotalBar: FC<PropsWithChildren<{total: string}>> = ({
 };
 
 const styles = StyleSheet.create({
-  bar: {columnGap: spacing.lg},
   action: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
 });
 
