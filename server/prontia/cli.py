@@ -18,6 +18,7 @@ from prontia.errors import InvalidInputError, NotFoundError
 from prontia.migrations import apply_migrations
 from prontia.onboarding.schemas import ClinicDefinition
 from prontia.onboarding.service import onboard_clinic
+from prontia.patient_import import service as patient_import
 from prontia.scope import Role, create_system_actor
 
 app = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
@@ -108,6 +109,23 @@ def reset_password(login: LoginOption) -> None:
         user = await _get_user(session, login)
         temporary_password = await password_changes.reset_password(session, user, author=None)
         return {"temporaryPassword": temporary_password}
+
+    run_command(run_operation)
+
+
+@app.command()
+def import_patients(
+    file: InputFile,
+    clinic_id: ClinicIdOption,
+    dry_run: Annotated[bool, typer.Option("--dry-run", help="Report without writing.")] = False,
+) -> None:
+    """Create patients from a CSV or XLSX file, skipping those already registered."""
+
+    async def run_operation(session: AsyncSession) -> CommandResult:
+        arguments = (session, create_system_actor(clinic_id), file.read_bytes(), file.name)
+        if dry_run:
+            return (await patient_import.preview_import(*arguments)).report.model_dump()
+        return (await patient_import.import_patients(*arguments)).model_dump()
 
     run_command(run_operation)
 

@@ -1,8 +1,9 @@
+import re
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, validate_email
+from pydantic import AfterValidator, Field
 
 from prontia.pagination import PageQuery
 from prontia.patients.errors import InvalidPatientEmailError
@@ -10,21 +11,26 @@ from prontia.phones import Phone
 from prontia.schemas import ApiModel, CalendarDate, CreateRequest, SearchText, ShortText
 from prontia.tax_ids import Cpf
 
+MAX_EMAIL_LENGTH = 254
+
+# email-validator's IDNA checks alone would take most of a large import's time.
+_EMAIL_PATTERN = re.compile(r"[\w%+'&=-]+(\.[\w%+'&=-]+)*@[\w-]+(\.[\w-]+)+", re.ASCII)
+
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
 def normalize_email(text: str) -> str:
-    try:
-        _name, address = validate_email(text)
-    except ValueError as error:
-        raise InvalidPatientEmailError from error
-    return address
+    address = text.strip()
+    if len(address) > MAX_EMAIL_LENGTH or not _EMAIL_PATTERN.fullmatch(address):
+        raise InvalidPatientEmailError
+    local_part, domain = address.split("@")
+    return f"{local_part}@{domain.lower()}"
 
 
 PatientName = Annotated[ShortText, AfterValidator(collapse_whitespace)]
-PatientEmail = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
+PatientEmail = Annotated[str, AfterValidator(normalize_email)]
 
 
 class PatientInput(ApiModel):

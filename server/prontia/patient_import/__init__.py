@@ -1,0 +1,1 @@
+"""Import of patients from CSV and XLSX files."""

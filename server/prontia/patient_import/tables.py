@@ -1,0 +1,68 @@
+"""Reading of a CSV or XLSX file as rows of cells."""
+
+import csv
+from collections.abc import Callable, Iterator
+from contextlib import suppress
+from functools import partial
+from io import BytesIO, StringIO
+from pathlib import PurePath
+from zipfile import ZipFile
+
+from prontia.body_limit import MEGABYTE
+from prontia.errors import TooLargeError
+from prontia.patient_import.errors import MalformedImportRowError, UnreadableImportFileError
+from prontia.patient_import.xlsx import XlsxReader, convert_xlsx_errors
+
+MAX_FILE_SIZE_MB = 20
+MAX_UNCOMPRESSED_SIZE_MB = 200
+
+_CSV_DELIMITERS = ";,\t"
+_UNSUPPORTED_SUFFIXES = (".xls", ".ods", ".numbers")
+
+NumberedRow = tuple[int, list[str]]
+# Each call iterates from the first row.
+Table = Callable[[], Iterator[NumberedRow]]
+
+
+def list_tables(content: bytes, file_name: str) -> list[Table]:
+    """Return the candidates for the patient table: each worksheet, or each CSV delimiter."""
+    if len(content) > MAX_FILE_SIZE_MB * MEGABYTE:
+        raise TooLargeError(limit=f"{MAX_FILE_SIZE_MB} MB")
+    suffix = PurePath(file_name).suffix.lower()
+    if suffix in _UNSUPPORTED_SUFFIXES:
+        raise UnreadableImportFileError
+    if suffix == ".xlsx":
+        return _list_worksheets(content)
+    text = _decode_text(content)
+    return [partial(_read_csv, text, delimiter) for delimiter in _CSV_DELIMITERS]
+
+
+def _decode_text(content: bytes) -> str:
+    for encoding in ("utf-8-sig", "cp1252"):
+        with suppress(UnicodeDecodeError):
+            return content.decode(encoding)
+    raise UnreadableImportFileError
+
+
+def _read_csv(text: str, delimiter: str) -> Iterator[NumberedRow]:
+    # Without strict, an unclosed quotation mark would merge the remaining rows into one cell.
+    reader = csv.reader(
+        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    row_count = 0
+    try:
+        for cells in reader:
+            row_count += 1
+            yield row_count, cells
+    except csv.Error as error:
+        raise MalformedImportRowError(row=row_count + 1) from error
+
+
+def _list_worksheets(content: bytes) -> list[Table]:
+    with convert_xlsx_errors():
+        archive = ZipFile(BytesIO(content))
+    if sum(entry.file_size for entry in archive.infolist()) > MAX_UNCOMPRESSED_SIZE_MB * MEGABYTE:
+        raise TooLargeError(limit=f"{MAX_UNCOMPRESSED_SIZE_MB} MB uncompressed")
+    with convert_xlsx_errors():
+        reader = XlsxReader(archive)
+    return [partial(reader.read_rows, sheet_path) for sheet_path in reader.sheet_paths]
