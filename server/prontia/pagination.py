@@ -1,13 +1,13 @@
 """Keyset pagination: a page costs the same wherever it is in the list."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import tuple_
+from sqlalchemy import Subquery, tuple_
 from sqlalchemy.orm import class_mapper
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select, SelectOfScalar
@@ -33,8 +33,10 @@ class RowPage(Generic[RowT]):
 class SortKey:
     """Orders `table` by a non-null column, then by id. `value_type` validates a cursor's value."""
 
-    def __init__(self, table: type[Row], column_name: str, value_type: Any) -> None:
-        table_columns = class_mapper(table).columns
+    def __init__(self, table: type[Row] | Subquery, column_name: str, value_type: Any) -> None:
+        table_columns = (
+            table.columns if isinstance(table, Subquery) else class_mapper(table).columns
+        )
         self.columns = (table_columns[column_name], table_columns["id"])
         self._adapter = TypeAdapter(tuple[value_type, UUID])
 
@@ -56,6 +58,7 @@ async def fetch_page(
     query: PageQuery,
     *,
     descending: bool = False,
+    params: Mapping[str, Any] | None = None,
 ) -> RowPage[RowT]:
     if query.cursor:
         position, cursor_position = tuple_(*sort_key.columns), sort_key.decode_cursor(query.cursor)
@@ -63,7 +66,8 @@ async def fetch_page(
         statement = statement.where(is_after_cursor)
     ordering = [column.desc() if descending else column.asc() for column in sort_key.columns]
     # The extra row shows whether another page exists.
-    rows = (await session.exec(statement.order_by(*ordering).limit(query.limit + 1))).all()
+    statement = statement.order_by(*ordering).limit(query.limit + 1)
+    rows = (await session.exec(statement, params=params)).all()
     if len(rows) <= query.limit:
         return RowPage(rows, None)
     return RowPage(rows[:-1], sort_key.encode_cursor(rows[-2]))

@@ -30,6 +30,7 @@ class AnamnesisTemplate(ClinicRow, table=True):
 
 class AnamnesisResponse(IdempotentRow, table=True):
     __tablename__ = "anamnesis_response"
+    __table_args__ = (Index(None, "clinic_id", "created_at", "id"),)
 
     template_id: UUID = Field(foreign_key="anamnesis_template.id")
     patient_id: UUID = Field(foreign_key="patient.id", index=True)
@@ -42,3 +43,4 @@ class AnamnesisResponse(IdempotentRow, table=True):
     )
     submitted_at: datetime | None = None
     submitted_by: UUID | None = Field(default=None, foreign_key="user_account.id")
+    submitter_name: str | None = None

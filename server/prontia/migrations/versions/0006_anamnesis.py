@@ -42,6 +42,7 @@ def upgrade() -> None:
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("submitted_by", sa.Uuid(), nullable=True),
+        sa.Column("submitter_name", sa.String(), nullable=True),
         sa.ForeignKeyConstraint(["clinic_id"], ["clinic.id"]),
         sa.ForeignKeyConstraint(["patient_id"], ["patient.id"]),
         sa.ForeignKeyConstraint(["submitted_by"], ["user_account.id"]),
@@ -49,3 +50,8 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_anamnesis_response_patient_id"), "anamnesis_response", ["patient_id"])
+    op.create_index(
+        op.f("ix_anamnesis_response_clinic_id_created_at_id"),
+        "anamnesis_response",
+        ["clinic_id", "created_at", "id"],
+    )
