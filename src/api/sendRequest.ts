@@ -10,6 +10,8 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     /** Set on a request's first attempt, which is the only one that is retried. */
     retryableToken?: string;
+    /** Sends the request through this membership instead of the active one. */
+    scope?: RequestScope;
   }
 }
 
@@ -42,10 +44,11 @@ export const sendRequest = async <Body>(
   options?: AxiosRequestConfig,
 ): Promise<Body> => {
   // Read before any await, so that a membership switch cannot redirect the request.
+  const scope = options?.scope ?? requestScope;
   const headers = {
     ...config.headers,
-    'X-Clinic-Id': requestScope?.clinicId,
-    'X-Membership-Id': requestScope?.membershipId,
+    'X-Clinic-Id': scope?.clinicId,
+    'X-Membership-Id': scope?.membershipId,
   };
   const accessToken = getTokens() ? await getAccessToken() : undefined;
   const response = await httpClient.request<Body>({

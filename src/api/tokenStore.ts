@@ -23,17 +23,23 @@ export const saveTokens = async ({
   refreshToken,
 }: Tokens): Promise<void> => {
   tokens = {accessToken, refreshToken};
-  await secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+  // If secure storage fails, the AuthSession still lasts until the app closes.
+  await secureStorage
+    .setItem(REFRESH_TOKEN_KEY, refreshToken)
+    .catch(() => undefined);
 };
 
-/** Returns false if secure storage holds no refresh token. */
+/** Returns false if secure storage holds no readable refresh token. */
 export const restoreTokens = async (): Promise<boolean> => {
-  const refreshToken = await secureStorage.getItem(REFRESH_TOKEN_KEY);
+  const refreshToken = await secureStorage
+    .getItem(REFRESH_TOKEN_KEY)
+    .catch(() => null);
   tokens = refreshToken ? {accessToken: null, refreshToken} : null;
   return tokens !== null;
 };
 
 export const clearTokens = async (): Promise<void> => {
   tokens = null;
-  await secureStorage.removeItem(REFRESH_TOKEN_KEY);
+  // A token that cannot be removed is never restored, because its stored session is erased.
+  await secureStorage.removeItem(REFRESH_TOKEN_KEY).catch(() => undefined);
 };

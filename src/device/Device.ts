@@ -1,7 +1,9 @@
 import type {ComponentType, PropsWithChildren} from 'react';
+import type {Biometrics} from './biometrics';
 import type {FileStore, ImagePicker} from './files';
 import type {KeyboardComponents} from './keyboard';
 import type {LocationProvider} from './location';
+import type {Notifications} from './notifications';
 import type {Permissions} from './permissions';
 import type {KeyValueStorage, SecureStorage} from './storage';
 import type {Clipboard, Connectivity, DeviceLocale, Splash} from './system';
@@ -21,6 +23,8 @@ export interface Device {
   clipboard: Clipboard;
   splash: Splash;
   permissions: Permissions;
+  biometrics: Biometrics;
+  notifications: Notifications;
   location: LocationProvider;
   files: FileStore;
   imagePicker: ImagePicker;

@@ -1,4 +1,4 @@
-export type PermissionName = 'camera' | 'location';
+export type PermissionName = 'camera' | 'location' | 'notifications';
 
 /** The system prompts again after `denied`. Only its settings undo `blocked`. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';

@@ -3,10 +3,10 @@ import {useGetAccount} from '../api/generated/accounts';
 import {TRANSIENT_QUERY} from '../api/queryClient';
 import {useSessionActions} from '../state/useSessionActions';
 
-/** Loads the user's current memberships into the session, and returns a function to reload. */
+/** Updates the session's user and memberships from the server, and returns the refetch. */
 export const useAccountRefresh = (): (() => Promise<unknown>) => {
   const {updateAccount} = useSessionActions();
-  // A cached copy could be older than the session's.
+  // A cached response would overwrite a newer account.
   const {data: account, refetch} = useGetAccount({
     query: {...TRANSIENT_QUERY, gcTime: 0},
   });

@@ -6,7 +6,7 @@ import {useLocale} from './useLocale';
 // Shared between components, because Intl objects are slow to construct in Hermes.
 const formatters = new Map<string, Formatter>();
 
-const getFormatter = (locale: Locale, timezone: string): Formatter => {
+export const getFormatter = (locale: Locale, timezone: string): Formatter => {
   const key = `${locale} ${timezone}`;
   const formatter = formatters.get(key) ?? createFormatter(locale, timezone);
   formatters.set(key, formatter);

@@ -7,6 +7,7 @@ import {billing, billingErrors} from './messages/billing';
 import {booking, bookingErrors} from './messages/booking';
 import {checkin, checkinErrors} from './messages/checkin';
 import {common, commonErrors, tabs} from './messages/common';
+import {crash} from './messages/crash';
 import {documents, documentsErrors} from './messages/documents';
 import {family} from './messages/family';
 import {flow, flowErrors} from './messages/flow';
@@ -34,6 +35,7 @@ export const catalog = {
   booking,
   checkin,
   common,
+  crash,
   documents,
   family,
   flow,

@@ -1,7 +1,8 @@
-import {type FC, useEffect} from 'react';
+import {type FC, useEffect, useState} from 'react';
 import type {MembershipRead} from '../api/generated/api.schemas';
 import {subscribeToAuthEvents} from '../api/tokenRefresh';
 import MembershipProvider from '../state/MembershipProvider';
+import MembershipServices from './MembershipServices';
 import NavigationRoot from './NavigationRoot';
 import {
   clearSavedNavigationState,
@@ -16,6 +17,7 @@ const MembershipNavigator: FC<{membership: MembershipRead}> = ({
   membership,
 }) => {
   const {id, clinicId, role} = membership;
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
 
   useEffect(
     () =>
@@ -27,13 +29,19 @@ const MembershipNavigator: FC<{membership: MembershipRead}> = ({
     [id],
   );
 
+  const handleReady = (): void => {
+    clearSavedNavigationState();
+    setIsNavigationReady(true);
+  };
+
   return (
     <MembershipProvider clinicId={clinicId} membershipId={id}>
       <NavigationRoot
         ref={navigationRef}
         initialState={getSavedNavigationState(id)}
-        onReady={clearSavedNavigationState}>
+        onReady={handleReady}>
         {role === 'patient' ? <PatientNavigator /> : <StaffNavigator />}
+        {isNavigationReady && <MembershipServices />}
       </NavigationRoot>
     </MembershipProvider>
   );

@@ -1,33 +1,23 @@
-import {type FC, type ReactElement, useEffect} from 'react';
+import {type FC, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useDevice} from '../context/DeviceContext';
-import ChangePasswordScreen from '../screens/auth/ChangePasswordScreen';
-import ClinicPickerScreen from '../screens/auth/ClinicPickerScreen';
-import {useAuthState, useOptionalMembership} from '../state/session';
+import {useBackgroundLock, useLockedUser} from '../state/appLock';
+import {useNotificationPresses} from '../state/notificationTarget';
+import {useAuthState} from '../state/session';
 import {useSessionLifecycle} from '../state/useSessionLifecycle';
-import type {RouteName, ScreenMap} from '../types/navigation';
-import {collectScreens} from './features';
-import MembershipNavigator from './MembershipNavigator';
-import NavigationRoot from './NavigationRoot';
-import ScreenStack from './ScreenStack';
+import AccountNavigator from './AccountNavigator';
+import LoginNavigator from './LoginNavigator';
+import PrivacyCover from './PrivacyCover';
 
-const UNAUTHENTICATED_SCREENS = collectScreens('unauthenticated');
-
-const renderStack = (
-  initialRouteName: RouteName,
-  screens: ScreenMap,
-): ReactElement => (
-  <NavigationRoot key={initialRouteName}>
-    <ScreenStack initialRouteName={initialRouteName} screens={screens} />
-  </NavigationRoot>
-);
-
-/** Chooses the navigator for the session's state. */
+/** Chooses the navigators for the session's state. */
 const RootNavigator: FC = () => {
   const {splash} = useDevice();
-  const authState = useAuthState();
-  const membership = useOptionalMembership();
-  const isRestoring = authState.status === 'restoring';
+  const {status} = useAuthState();
+  const isLocked = useLockedUser() !== null;
+  const isRestoring = status === 'restoring';
   useSessionLifecycle();
+  useBackgroundLock();
+  useNotificationPresses();
 
   useEffect(() => {
     if (!isRestoring) {
@@ -35,21 +25,26 @@ const RootNavigator: FC = () => {
     }
   }, [isRestoring, splash]);
 
-  if (isRestoring) {
-    return null;
-  }
-  if (authState.status === 'unauthenticated') {
-    return renderStack('Login', UNAUTHENTICATED_SCREENS);
-  }
-  if (authState.account.user.mustChangePassword) {
-    return renderStack('ChangePassword', {
-      ChangePassword: ChangePasswordScreen,
-    });
-  }
-  if (!membership) {
-    return renderStack('ClinicPicker', {ClinicPicker: ClinicPickerScreen});
-  }
-  return <MembershipNavigator key={membership.id} membership={membership} />;
+  return (
+    <>
+      {status === 'authenticated' && (
+        <View
+          collapsable={false}
+          aria-hidden={isLocked}
+          style={[styles.session, isLocked && styles.lockedSession]}>
+          <AccountNavigator />
+          <PrivacyCover />
+        </View>
+      )}
+      {(status === 'unauthenticated' || isLocked) && <LoginNavigator />}
+    </>
+  );
 };
+
+const styles = StyleSheet.create({
+  session: {flex: 1},
+  // `display: 'none'` would destroy the native views, and with them a drawn signature.
+  lockedSession: {opacity: 0, pointerEvents: 'none'},
+});
 
 export default RootNavigator;

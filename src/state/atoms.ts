@@ -4,12 +4,16 @@ import type {
   ErrorCode,
   MembershipRead,
 } from '../api/generated/api.schemas';
+import type {BiometricOptIns} from './localData';
 
 export type AuthState =
   | {status: 'restoring'}
   /** `expiryCode` is set if the server ended the AuthSession. */
   | {status: 'unauthenticated'; expiryCode?: ErrorCode}
-  | {status: 'authenticated'; account: AccountRead};
+  /** After a launch, until biometrics release the stored refresh token. */
+  | {status: 'locked'; account: AccountRead}
+  /** While `isRelocked`, the open screens stay mounted behind the login screen. */
+  | {status: 'authenticated'; account: AccountRead; isRelocked?: boolean};
 
 export const authStateAtom = atom<AuthState>({
   key: 'authState',
@@ -20,6 +24,13 @@ export const selectedMembershipIdAtom = atom<string | null>({
   key: 'selectedMembershipId',
   default: null,
 });
+
+export const biometricOptInsAtom = atom<BiometricOptIns>({
+  key: 'biometricOptIns',
+  default: {},
+});
+
+export const isAppActiveAtom = atom({key: 'isAppActive', default: true});
 
 /** The selected membership, or the only one. */
 export const activeMembershipSelector = selector<MembershipRead | null>({

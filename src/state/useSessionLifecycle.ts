@@ -1,13 +1,20 @@
-import {useEffect} from 'react';
+import {useEffect, useLayoutEffect} from 'react';
 import {useRecoilState, useSetRecoilState} from 'recoil';
 import {subscribeToAuthEvents} from '../api/tokenRefresh';
 import {restoreTokens} from '../api/tokenStore';
 import {useDevice} from '../context/DeviceContext';
-import type {KeyValueStorage} from '../device/storage';
 import {i18n} from '../i18n/i18n';
 import {findSupportedLocale} from '../i18n/locales';
-import {authStateAtom, selectedMembershipIdAtom} from './atoms';
+import {isLockEnabled, useLockedUser} from './appLock';
 import {
+  type AuthState,
+  authStateAtom,
+  biometricOptInsAtom,
+  selectedMembershipIdAtom,
+} from './atoms';
+import {
+  type BiometricOptIns,
+  loadBiometricOptIns,
   loadSession,
   purgeLocalData,
   saveSession,
@@ -16,12 +23,17 @@ import {
 import {useOptionalMembership} from './session';
 import {useSessionActions} from './useSessionActions';
 
-// The iOS Keychain outlives an uninstall, so a token without a stored session is ignored.
-const restoreSession = async (
-  storage: KeyValueStorage,
-): Promise<StoredSession | null> => {
-  const session = await loadSession(storage);
-  return session && (await restoreTokens()) ? session : null;
+const restoreAuthState = async (
+  session: StoredSession | null,
+  optIns: BiometricOptIns,
+): Promise<AuthState> => {
+  if (session && isLockEnabled(session.account.user, optIns)) {
+    return {status: 'locked', account: session.account};
+  }
+  // The iOS Keychain outlives an uninstall, so a token without a stored session is ignored.
+  return session && (await restoreTokens())
+    ? {status: 'authenticated', account: session.account}
+    : {status: 'unauthenticated'};
 };
 
 /** Keeps the session in step with the device's storage and the server. Mounted once. */
@@ -29,26 +41,27 @@ export const useSessionLifecycle = (): void => {
   const device = useDevice();
   const [authState, setAuthState] = useRecoilState(authStateAtom);
   const setMembershipId = useSetRecoilState(selectedMembershipIdAtom);
+  const setOptIns = useSetRecoilState(biometricOptInsAtom);
   const membershipId = useOptionalMembership()?.id ?? null;
   const {updateAccount} = useSessionActions();
-  const isRestoring = authState.status === 'restoring';
+  const isRestoring =
+    authState.status === 'restoring' || authState.status === 'locked';
   const account =
     authState.status === 'authenticated' ? authState.account : null;
-  const userLocale = account?.user.locale;
+  const lockedUser = useLockedUser();
+  const userLocale = (lockedUser ?? account?.user)?.locale;
 
   useEffect(() => {
-    restoreSession(device.keyValueStorage)
-      // An unreadable Keystore entry must lead to the password, not to a stuck splash.
-      .catch(() => null)
-      .then(session => {
-        setMembershipId(session?.membershipId ?? null);
-        setAuthState(
-          session
-            ? {status: 'authenticated', account: session.account}
-            : {status: 'unauthenticated'},
-        );
-      });
-  }, [device, setAuthState, setMembershipId]);
+    const restoreState = async (): Promise<void> => {
+      const session = await loadSession(device.keyValueStorage);
+      const optIns = await loadBiometricOptIns(device.keyValueStorage);
+      setMembershipId(session?.membershipId ?? null);
+      setOptIns(optIns);
+      setAuthState(await restoreAuthState(session, optIns));
+    };
+    // Unreadable storage must lead to the password, not to a stuck splash.
+    restoreState().catch(() => setAuthState({status: 'unauthenticated'}));
+  }, [device, setAuthState, setMembershipId, setOptIns]);
 
   useEffect(
     () =>
@@ -76,7 +89,8 @@ export const useSessionLifecycle = (): void => {
     }
   }, [membershipId, setMembershipId]);
 
-  useEffect(() => {
+  // A layout effect sets the language before the login screen opens the biometric prompt.
+  useLayoutEffect(() => {
     i18n.changeLanguage(
       userLocale ?? findSupportedLocale(device.locale.getLanguageCodes()),
     );

@@ -1,11 +1,18 @@
-/** The fake device's state. It is in localStorage, which the panel and its iframe share. */
+/** The fake device's state, which the panel and the e2e tests control. */
 import {useSyncExternalStore} from 'react';
+import type {BiometricResult} from '../../../src/device/biometrics';
 import type {LocationFailure} from '../../../src/device/location';
 import type {PermissionStatus} from '../../../src/device/permissions';
 import type {Unsubscribe} from '../../../src/device/system';
+import {createSharedStore} from './sharedStore';
 
 export interface DeviceSettings {
   isAirplaneMode: boolean;
+  isInBackground: boolean;
+  biometricResult: BiometricResult;
+  notificationsPermission: PermissionStatus;
+  /** Read at launch. 'inbox' is the gateway of release builds. */
+  pushGateway: 'fake' | 'inbox';
   cameraPermission: PermissionStatus;
   locationPermission: PermissionStatus;
   isLocationPrecise: boolean;
@@ -19,10 +26,12 @@ export interface DeviceSettings {
   lastSharedUri: string;
 }
 
-const STORAGE_KEY = 'deviceSettings';
-
 const DEFAULT_SETTINGS: DeviceSettings = {
   isAirplaneMode: false,
+  isInBackground: false,
+  biometricResult: 'unavailable',
+  notificationsPermission: 'granted',
+  pushGateway: 'fake',
   cameraPermission: 'granted',
   locationPermission: 'granted',
   isLocationPrecise: true,
@@ -36,47 +45,18 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   lastSharedUri: '',
 };
 
-const loadSettings = (): DeviceSettings => ({
-  ...DEFAULT_SETTINGS,
-  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
-});
+const store = createSharedStore('deviceSettings', DEFAULT_SETTINGS);
 
-const listeners = new Set<() => void>();
-let settings = loadSettings();
-
-const reloadSettings = (): void => {
-  settings = loadSettings();
-  listeners.forEach(listener => listener());
-};
-
-window.addEventListener(
-  'storage',
-  event => event.key === STORAGE_KEY && reloadSettings(),
-);
-
-export const getDeviceSettings = (): DeviceSettings => settings;
-
-export const updateDeviceSettings = (
-  changes: Partial<DeviceSettings>,
-): void => {
-  localStorage.setItem(STORAGE_KEY, JSON.stringify({...settings, ...changes}));
-  reloadSettings();
-};
-
-export const subscribeToDeviceSettings = (
-  listener: () => void,
-): Unsubscribe => {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-};
+export const getDeviceSettings = store.getState;
+export const updateDeviceSettings = store.updateState;
 
 /** Calls `listener` now, and after each change. */
 export const watchDeviceSettings = (
   listener: (current: DeviceSettings) => void,
 ): Unsubscribe => {
-  listener(settings);
-  return subscribeToDeviceSettings(() => listener(settings));
+  listener(store.getState());
+  return store.subscribe(() => listener(store.getState()));
 };
 
 export const useDeviceSettings = (): DeviceSettings =>
-  useSyncExternalStore(subscribeToDeviceSettings, getDeviceSettings);
+  useSyncExternalStore(store.subscribe, store.getState);

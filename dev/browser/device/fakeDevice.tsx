@@ -10,6 +10,7 @@ import FakeDatePicker from './FakeDatePicker';
 import {fakeFiles} from './fakeFiles';
 import {fakeImagePicker} from './fakeImagePicker';
 import {fakeLocation} from './fakeLocation';
+import {fakeNotifications} from './fakeNotifications';
 import {fakePermissions} from './fakePermissions';
 import FakeQrScanner from './FakeQrScanner';
 import FakeSafeAreaProvider from './FakeSafeAreaProvider';
@@ -40,6 +41,12 @@ export const fakeDevice: Device = {
     AvoidingView: props => <View {...props} />,
   },
   permissions: fakePermissions,
+  biometrics: {
+    isAvailable: async () =>
+      getDeviceSettings().biometricResult !== 'unavailable',
+    verifyUser: async () => getDeviceSettings().biometricResult,
+  },
+  notifications: fakeNotifications,
   location: fakeLocation,
   files: fakeFiles,
   imagePicker: fakeImagePicker,

@@ -17,6 +17,7 @@ export const fakePermissions: Permissions = {
     updateDeviceSettings({
       cameraPermission: 'granted',
       locationPermission: 'granted',
+      notificationsPermission: 'granted',
       isLocationPrecise: true,
     });
     document.dispatchEvent(new Event('visibilitychange'));

@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import CameraControls from './CameraControls';
+import NotificationControls from './NotificationControls';
 import {
   BooleanSetting,
   ChoiceSetting,
@@ -17,8 +18,15 @@ const Workbench: FC = () => (
       <fieldset>
         <legend>Phone</legend>
         <BooleanSetting name="isAirplaneMode" label="Airplane mode" />
+        <BooleanSetting name="isInBackground" label="App in the background" />
+        <ChoiceSetting
+          name="biometricResult"
+          label="Biometrics"
+          options={['unavailable', 'verified', 'cancelled', 'failed']}
+        />
         <TextSetting name="clipboardText" label="Clipboard" />
       </fieldset>
+      <NotificationControls />
       <CameraControls />
       <fieldset>
         <legend>Location</legend>

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useLockedUser} from '../../state/appLock';
 import {useOptionalMembership} from '../../state/session';
 import {spacing} from '../../theme/tokens';
 import Row from '../layout/Row';
@@ -10,7 +11,8 @@ import Pill from '../Pill';
 const DependantBanner: FC = () => {
   const {t} = useTranslation();
   const membership = useOptionalMembership();
-  if (!membership?.relationship) {
+  const lockedUser = useLockedUser();
+  if (!membership?.relationship || lockedUser) {
     return null;
   }
   return (

@@ -14,6 +14,7 @@ import Avatar from '../Avatar';
 import Icon from '../Icon';
 import Logo from '../Logo';
 import Touchable from '../Touchable';
+import NotificationBell from './NotificationBell';
 import Row from './Row';
 
 const HomeHeader: FC<{onOpenSettings(): void}> = ({onOpenSettings}) => {
@@ -40,6 +41,7 @@ const HomeHeader: FC<{onOpenSettings(): void}> = ({onOpenSettings}) => {
         <Icon name="chevron-down" size={20} color="onHeader" />
       </Touchable>
       <Row gap="xs">
+        <NotificationBell />
         <Touchable
           aria-label={t('settings.title')}
           onPress={() => onOpenSettings()}

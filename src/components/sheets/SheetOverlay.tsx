@@ -55,7 +55,8 @@ const SheetOverlay: FC<Props> = ({label, onClose, children}) => {
   return (
     <View
       role="dialog"
-      aria-modal
+      // React Native's View ignores aria-modal.
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}>

@@ -1,6 +1,5 @@
-import {type FC, useEffect} from 'react';
+import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGetAccount} from '../../api/generated/accounts';
 import AppText from '../../components/AppText';
 import IconTile from '../../components/IconTile';
 import Header from '../../components/layout/Header';
@@ -10,13 +9,13 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
 import SignOutButton from '../../components/SignOutButton';
+import {useAccountRefresh} from '../../hooks/useAccountRefresh';
 import {PLATFORM_ICONS} from '../../hooks/useServiceIcon';
 import {
   useAccount,
   useOptionalMembership,
   useSelectMembership,
 } from '../../state/session';
-import {useSessionActions} from '../../state/useSessionActions';
 import type {ScreenProps} from '../../types/navigation';
 import {joinDetails} from '../../utils/text';
 
@@ -25,14 +24,7 @@ const ClinicPickerScreen: FC<ScreenProps<'ClinicPicker'>> = ({navigation}) => {
   const {memberships} = useAccount();
   const activeMembership = useOptionalMembership();
   const selectMembership = useSelectMembership();
-  const {updateAccount} = useSessionActions();
-  const {data: latestAccount, refetch} = useGetAccount({query: {gcTime: 0}});
-
-  useEffect(() => {
-    if (latestAccount) {
-      updateAccount(latestAccount);
-    }
-  }, [latestAccount, updateAccount]);
+  const refetch = useAccountRefresh();
 
   return (
     <Screen header={<Header title={t('auth.clinicPicker.title')} />}>

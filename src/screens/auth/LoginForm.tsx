@@ -1,9 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {type FC, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useLogIn} from '../../api/generated/accounts';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Notice from '../../components/feedback/Notice';
 import PasswordField from '../../components/form/PasswordField';
 import TextField from '../../components/form/TextField';
@@ -13,17 +15,23 @@ import WriteButton from '../../components/WriteButton';
 import {useLocale} from '../../hooks/useLocale';
 import {useWrite} from '../../hooks/useWrite';
 import type {Locale} from '../../i18n/locales';
+import {useLockedUser} from '../../state/appLock';
 import {useAuthState} from '../../state/session';
 import {useSessionActions} from '../../state/useSessionActions';
 import {radii, spacing} from '../../theme/tokens';
+import BiometricUnlock from './BiometricUnlock';
 
 const LoginForm: FC<{chosenLocale?: Locale}> = ({chosenLocale}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const deviceLocale = useLocale();
   const authState = useAuthState();
+  const lockedUser = useLockedUser();
   const {startSession} = useSessionActions();
   const [rejection, setRejection] = useState<string>();
-  const form = useForm({defaultValues: {login: '', password: ''}});
+  const form = useForm({
+    defaultValues: {login: lockedUser?.login ?? '', password: ''},
+  });
   const login = useWrite(useLogIn(), {
     form,
     onSuccess: startSession,
@@ -83,17 +91,30 @@ const LoginForm: FC<{chosenLocale?: Locale}> = ({chosenLocale}) => {
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
-      <WriteButton
-        label={t('auth.signIn')}
-        isPending={login.isPending}
-        onPress={submitForm}
-      />
+      <Column gap="md">
+        <WriteButton
+          label={t('auth.signIn')}
+          isPending={login.isPending}
+          onPress={submitForm}
+        />
+        {lockedUser && <BiometricUnlock />}
+        <Button
+          variant="text"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+      </Column>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.lg, padding: spacing.xl, borderRadius: radii.sheet},
+  card: {
+    gap: spacing.lg,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+    borderRadius: radii.sheet,
+  },
 });
 
 export default LoginForm;

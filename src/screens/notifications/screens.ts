@@ -1,3 +1,7 @@
 import type {FeatureScreens} from '../../types/navigation';
+import NotificationsScreen from './NotificationsScreen';
 
-export const notificationsScreens: FeatureScreens = {};
+export const notificationsScreens: FeatureScreens = {
+  patient: {Notifications: NotificationsScreen},
+  staff: {Notifications: NotificationsScreen},
+};

@@ -17,6 +17,7 @@ import SignOutButton from '../../components/SignOutButton';
 import {useAccount, useMembership} from '../../state/session';
 import type {ScreenProps} from '../../types/navigation';
 import {joinDetails} from '../../utils/text';
+import BiometricsRow from './BiometricsRow';
 import LanguageRow from './LanguageRow';
 import ThemeRow from './ThemeRow';
 
@@ -47,10 +48,16 @@ const SettingsScreen: FC<ScreenProps<'Settings'>> = ({navigation}) => {
         </RowGroup>
         <SectionHeader title={t('settings.security')} />
         <RowGroup>
+          <BiometricsRow />
           <ListRow
             leading={<IconTile icon="lock-outline" />}
             title={t('auth.newPassword.changeTitle')}
             onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <ListRow
+            leading={<IconTile icon="email-outline" />}
+            title={t('settings.recoveryEmail')}
+            onPress={() => navigation.navigate('RecoveryEmail')}
           />
         </RowGroup>
         <SectionHeader title={t('settings.clinic')} />
@@ -60,6 +67,11 @@ const SettingsScreen: FC<ScreenProps<'Settings'>> = ({navigation}) => {
             title={t('settings.switchClinic')}
             subtitle={clinicName}
             onPress={() => navigation.navigate('ClinicPicker')}
+          />
+          <ListRow
+            leading={<IconTile icon="domain-plus" />}
+            title={t('settings.addClinic')}
+            onPress={() => navigation.navigate('AddClinic')}
           />
         </RowGroup>
         <SignOutButton variant="destructive" />

@@ -1,0 +1,154 @@
+import {createClinic} from './support/clinic';
+import {getClinicDate, getClinicInstant} from './support/clinicTime';
+import {
+  launchFromNotification,
+  listNotifications,
+  pressNotification,
+  suspendApp,
+  waitForNotifications,
+} from './support/deviceActions';
+import {expect, test} from './support/fixtures';
+
+const START = getClinicInstant(3, '14:00');
+
+test('the bell counts notifications until they are read', async ({
+  clinic,
+  patient,
+  phone,
+  staff,
+}) => {
+  const {id} = await clinic.bookAppointment(staff, START, {
+    patientId: patient.patientId,
+  });
+  await staff.api.post(`/appointments/${id}/cancel`);
+  await phone.logIn(patient);
+
+  await phone.getButton('Notifications, 2 unread').click();
+  await phone.getButton('Unread · Appointment cancelled').click();
+  await expect(phone.getText('Cancelled')).toBeVisible();
+  await phone.getButton('Back').click();
+  await expect(phone.getButton(/^Unread/)).toHaveCount(1);
+  await phone.getButton('Mark all as read').click();
+  await phone.getButton('Back').click();
+
+  await expect(phone.getButton(/^Notifications$/)).toBeVisible();
+});
+
+test('a polled notification opens its appointment in its own clinic', async ({
+  backend,
+  patient,
+  phone,
+}) => {
+  const otherClinic = await createClinic(backend, {name: 'Centro Médico Ipê'});
+  const {patientId} = await otherClinic.addMembership(patient, 'patient');
+  const receptionist = await otherClinic.createMember('staff', 'Iara Melo');
+  await phone.launchApp();
+  await phone.updateDevice({pushGateway: 'inbox'});
+  const firstPoll = phone.page.waitForResponse(/notifications\?limit/);
+  await phone.logIn(patient, 'Clínica Aurora');
+  await firstPoll;
+  await otherClinic.bookAppointment(receptionist, START, {patientId});
+
+  await suspendApp(phone, 0);
+  const [notification] = await waitForNotifications(phone, 'updates', 1);
+  await pressNotification(phone, notification);
+
+  expect(notification).toMatchObject({
+    title: 'Appointment booked',
+    body: `Centro Médico Ipê · ${getClinicDate(3, 'EEE, MMM d')}, 14:00`,
+  });
+  await expect(phone.getButton('Cancel appointment')).toBeVisible();
+  await expect(phone.getButton('Centro Médico Ipê')).toBeVisible();
+});
+
+test('the fake gateway emits a test message', async ({
+  clinic,
+  clinician,
+  patient,
+  phone,
+}) => {
+  await clinic.bookAppointment(patient, START);
+  await phone.logIn(clinician);
+  await phone.waitUntilStored('hasPromptedForNotifications');
+
+  await phone.page.evaluate(() => window.automation.emitTestPush());
+
+  expect(await waitForNotifications(phone, 'updates', 1)).toMatchObject([
+    {title: 'Appointment booked'},
+  ]);
+});
+
+test("another clinic's reminder opens its appointment from a cold start", async ({
+  backend,
+  patient,
+  phone,
+}) => {
+  const otherClinic = await createClinic(backend, {name: 'Centro Médico Ipê'});
+  await otherClinic.bookAppointment(
+    await otherClinic.addMembership(patient, 'patient'),
+    START,
+  );
+  await phone.logIn(patient, 'Clínica Aurora');
+  const [reminder] = await waitForNotifications(phone, 'reminders', 2);
+
+  await launchFromNotification(phone, reminder);
+
+  await expect(phone.getButton('Cancel appointment')).toBeVisible();
+  await expect(phone.getButton('Centro Médico Ipê')).toBeVisible();
+});
+
+test('reminders follow a rescheduled appointment', async ({
+  clinic,
+  patient,
+  phone,
+  staff,
+}) => {
+  const {id} = await clinic.bookAppointment(patient, START);
+  await phone.logIn(patient);
+  await waitForNotifications(phone, 'reminders', 2);
+
+  await staff.api.post(`/appointments/${id}/reschedule`, {
+    start: getClinicInstant(5, '10:00'),
+  });
+  await phone.getTab('Visits').click();
+
+  await expect
+    .poll(() => listNotifications(phone, 'reminders'))
+    .toMatchObject([
+      {timestamp: Date.parse(getClinicInstant(4, '10:00'))},
+      {timestamp: Date.parse(getClinicInstant(5, '08:00'))},
+    ]);
+});
+
+test('an ended membership loses its reminders', async ({
+  backend,
+  clinic,
+  patient,
+  phone,
+}) => {
+  const otherClinic = await createClinic(backend, {name: 'Centro Médico Ipê'});
+  await otherClinic.addMembership(patient, 'patient');
+  await clinic.bookAppointment(patient, START);
+  await phone.logIn(patient, 'Centro Médico Ipê');
+  await waitForNotifications(phone, 'reminders', 2);
+
+  await backend.runSql(
+    'UPDATE membership SET active = false WHERE id = $1',
+    patient.membershipId,
+  );
+  await suspendApp(phone, 0);
+
+  await expect.poll(() => listNotifications(phone, 'reminders')).toEqual([]);
+});
+
+test('logout cancels the reminders', async ({clinic, patient, phone}) => {
+  await clinic.bookAppointment(patient, START);
+  await phone.logIn(patient);
+  await waitForNotifications(phone, 'reminders', 2);
+  await phone.getTab('Settings').click();
+
+  await phone.getButton('Sign out').click();
+  await phone.sheet.getByRole('button', {name: 'Sign out'}).click();
+
+  await expect.poll(() => listNotifications(phone, 'reminders')).toEqual([]);
+});

@@ -1,0 +1,43 @@
+import type {QueryClient} from '@tanstack/react-query';
+import {AppointmentPeriod} from './generated/api.schemas';
+import {
+  getListProfessionalsQueryOptions,
+  getListServicesQueryOptions,
+} from './generated/clinics';
+import {getListNotificationsInfiniteQueryOptions} from './generated/notifications';
+import {
+  getGetAppointmentQueryKey,
+  getListAppointmentsInfiniteQueryOptions,
+} from './generated/scheduling';
+import {PAGED_QUERY} from './queryClient';
+
+const prefetchAppointments = async (
+  queryClient: QueryClient,
+  period: AppointmentPeriod,
+): Promise<void> => {
+  const {pages} = await queryClient.fetchInfiniteQuery(
+    getListAppointmentsInfiniteQueryOptions({period}, {query: PAGED_QUERY}),
+  );
+  // A list item is the whole appointment, so its own screen needs no request.
+  for (const appointment of pages.flatMap(page => page.items)) {
+    queryClient.setQueryData(
+      getGetAppointmentQueryKey(appointment.id),
+      appointment,
+    );
+  }
+};
+
+/** Loads the lists that a patient can read offline. A list that fails is left to its screen. */
+export const prefetchPatientLists = (
+  queryClient: QueryClient,
+): Promise<unknown> =>
+  Promise.allSettled([
+    ...Object.values(AppointmentPeriod).map(period =>
+      prefetchAppointments(queryClient, period),
+    ),
+    queryClient.prefetchQuery(getListProfessionalsQueryOptions()),
+    queryClient.prefetchQuery(getListServicesQueryOptions()),
+    queryClient.prefetchInfiniteQuery(
+      getListNotificationsInfiniteQueryOptions(undefined, {query: PAGED_QUERY}),
+    ),
+  ]);
