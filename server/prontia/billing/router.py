@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, status
 
-from prontia.billing import payments, reading, titles, totals
+from prontia.billing import payments, reading, receipts, titles, totals
 from prontia.billing.schemas import (
     PaymentCreate,
     PaymentReversalRequest,
@@ -16,6 +16,8 @@ from prontia.billing.schemas import (
     TitleTotalsRead,
 )
 from prontia.dependencies import ManagerScope, MemberScope, Session, StaffScope
+from prontia.pdf.rendering import render_pdf
+from prontia.pdf.response import PdfResponse
 from prontia.schemas import Page
 
 router = APIRouter(tags=["billing"])
@@ -81,3 +83,11 @@ async def reverse_payment(
 ) -> TitleRead:
     payment = await payments.reverse_payment(session, scope, payment_id, request.reason)
     return await reading.get_title(session, scope, payment.title_id)
+
+
+@router.get("/payments/{payment_id}/receipt", response_class=PdfResponse)
+async def get_payment_receipt(
+    session: Session, scope: MemberScope, payment_id: UUID
+) -> PdfResponse:
+    content = await receipts.load_receipt(session, scope, payment_id)
+    return PdfResponse(await render_pdf(content), content.title)
