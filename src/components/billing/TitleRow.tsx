@@ -1,13 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import type {TitleRead, TitleStatus} from '../../api/generated/api.schemas';
 import {useFormatter} from '../../hooks/useFormatter';
-import {COMPACT_MAX_FONT_SCALE} from '../../theme/tokens';
+import {spacing} from '../../theme/tokens';
 import type {IconName} from '../../types/icons';
 import {joinDetails} from '../../utils/text';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
-import ListRow from '../ListRow';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import Touchable from '../Touchable';
 import {getDisplayAmount, TITLE_TONES} from './titleStatus';
 import {useTitleLabels} from './useTitleLabels';
 
@@ -18,42 +21,65 @@ const STATUS_ICONS: Record<TitleStatus, IconName> = {
   cancelled: 'cancel',
 };
 
+/** An amount that would leave the texts less than this moves below them. */
+const MIN_TEXT_WIDTH = 96;
+
 interface Props {
   title: TitleRead;
   /** For a list of several patients' titles. */
   showsPatient?: boolean;
+  /** Leaves room for an action beside the row. */
+  isAmountInCaption?: boolean;
 }
 
 /** A row of a RowGroup or a PagedList that opens the title. */
-const TitleRow: FC<Props> = ({title, showsPatient}) => {
+const TitleRow: FC<Props> = ({title, showsPatient, isAmountInCaption}) => {
   const navigation = useNavigation();
   const {formatMoney} = useFormatter();
   const {getName, describeStatus} = useTitleLabels();
+  const amount = formatMoney(getDisplayAmount(title));
 
   return (
-    <ListRow
-      title={showsPatient ? title.patientName : getName(title)}
-      subtitle={joinDetails(
-        showsPatient && getName(title),
-        describeStatus(title),
-      )}
-      leading={
-        <IconTile
-          icon={STATUS_ICONS[title.status]}
-          tone={TITLE_TONES[title.status]}
-        />
-      }
-      trailing={
-        <AppText
-          variant="bodyStrong"
-          isTabular
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {formatMoney(getDisplayAmount(title))}
-        </AppText>
-      }
+    <Touchable
       onPress={() => navigation.navigate('Title', {titleId: title.id})}
-    />
+      style={styles.row}>
+      <IconTile
+        icon={STATUS_ICONS[title.status]}
+        tone={TITLE_TONES[title.status]}
+      />
+      <Row wraps style={styles.content}>
+        <Column style={styles.texts}>
+          <AppText variant="bodyStrong">
+            {showsPatient ? title.patientName : getName(title)}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {joinDetails(
+              showsPatient && getName(title),
+              isAmountInCaption && amount,
+              describeStatus(title),
+            )}
+          </AppText>
+        </Column>
+        {!isAmountInCaption && (
+          <AppText variant="bodyStrong" isTabular>
+            {amount}
+          </AppText>
+        )}
+      </Row>
+    </Touchable>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  content: {flex: 1},
+  texts: {flexGrow: 1, flexBasis: MIN_TEXT_WIDTH},
+});
 
 export default TitleRow;

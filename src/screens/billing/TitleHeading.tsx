@@ -1,0 +1,58 @@
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TitleRead, TitleStatus} from '../../api/generated/api.schemas';
+import AppText from '../../components/AppText';
+import {TITLE_TONES} from '../../components/billing/titleStatus';
+import {useTitleLabels} from '../../components/billing/useTitleLabels';
+import Column from '../../components/layout/Column';
+import Row from '../../components/layout/Row';
+import Pill from '../../components/Pill';
+import {useFormatter} from '../../hooks/useFormatter';
+import type {IconName} from '../../types/icons';
+import {joinDetails} from '../../utils/text';
+
+const STATUS_ICONS: Record<TitleStatus, IconName> = {
+  open: 'clock-outline',
+  overdue: 'alert-circle-outline',
+  paid: 'check',
+  cancelled: 'cancel',
+};
+
+interface Props {
+  title: TitleRead;
+  showsBalance?: boolean;
+}
+
+const TitleHeading: FC<Props> = ({title, showsBalance}) => {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatter();
+  const {formatDay, getName, describeStatus} = useTitleLabels();
+  const date = formatDay(title.dueDate);
+  const dueDateTexts: Record<TitleStatus, string> = {
+    open: describeStatus(title),
+    overdue: t('billing.wasDueOn', {date}),
+    paid: t('billing.dueDateWas', {date}),
+    cancelled: t('billing.dueDateWas', {date}),
+  };
+
+  return (
+    <Row>
+      <Column fills>
+        <AppText variant="heading">{getName(title)}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails(
+            showsBalance && formatMoney(title.balance),
+            dueDateTexts[title.status],
+          )}
+        </AppText>
+      </Column>
+      <Pill
+        tone={TITLE_TONES[title.status]}
+        icon={STATUS_ICONS[title.status]}
+        label={t(`billing.status.${title.status}`)}
+      />
+    </Row>
+  );
+};
+
+export default TitleHeading;
