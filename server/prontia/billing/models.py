@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Column, Computed, Index, Integer
+from sqlalchemy import CheckConstraint, Column, Computed, Index, Integer, text
 from sqlmodel import Field
 
 from prontia.tables import MONEY_TYPE, IdempotentRow, create_enum_type
@@ -39,6 +39,13 @@ class Title(IdempotentRow, table=True):
         Index(None, "clinic_id", "sort_position", "id"),
         Index(None, "clinic_id", "status", "sort_position", "id"),
         Index(None, "patient_id", "due_date"),
+        Index(
+            "ix_title_paid_late",
+            "clinic_id",
+            "paid_at",
+            "due_date",
+            postgresql_where=text("paid_at > due_date"),
+        ),
     )
 
     patient_id: UUID = Field(foreign_key="patient.id")

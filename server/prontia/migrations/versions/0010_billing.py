@@ -51,6 +51,12 @@ def upgrade() -> None:
         "title",
         ["clinic_id", "status", "sort_position", "id"],
     )
+    op.create_index(
+        "ix_title_paid_late",
+        "title",
+        ["clinic_id", "paid_at", "due_date"],
+        postgresql_where=sa.text("paid_at > due_date"),
+    )
     op.create_index(op.f("ix_title_patient_id_due_date"), "title", ["patient_id", "due_date"])
     op.create_index(op.f("ix_title_plan_id"), "title", ["plan_id"])
     op.create_table(
