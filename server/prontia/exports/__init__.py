@@ -1,0 +1,1 @@
+"""Spreadsheets of a clinic's data, and one patient's record as a ZIP archive."""
