@@ -22,6 +22,8 @@ interface Props<Item> {
   getSectionTitle?(item: Item): string;
   /** Scrolls with the list, and stays in every state. */
   header?: ReactNode;
+  /** Defaults to a list of cards. */
+  skeleton?: ReactNode;
   bottomPadding?: number;
 }
 
@@ -33,6 +35,7 @@ const PagedList = <Item extends {id: string}>({
   emptyState,
   getSectionTitle,
   header,
+  skeleton = <ListSkeleton />,
   bottomPadding = 0,
 }: Props<Item>): ReactNode => {
   const bottomInset = useBottomInset();
@@ -88,7 +91,7 @@ const PagedList = <Item extends {id: string}>({
             header ? styles.header : styles.emptyHeader,
           ]}>
           {header}
-          <QueryView query={query} skeleton={<ListSkeleton />} isInline>
+          <QueryView query={query} skeleton={skeleton} isInline>
             {() =>
               items.length === 0 && (
                 <View style={styles.emptyState}>{emptyState}</View>

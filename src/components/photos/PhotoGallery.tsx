@@ -14,6 +14,7 @@ import FloatingButton, {FLOATING_BUTTON_CLEARANCE} from '../FloatingButton';
 import PagedList from '../PagedList';
 import WriteButton from '../WriteButton';
 import PhotoGridRow from './PhotoGridRow';
+import PhotoGridSkeleton from './PhotoGridSkeleton';
 import {buildPhotoRows} from './photoRows';
 import PhotoSourceSheet from './PhotoSourceSheet';
 
@@ -69,6 +70,7 @@ const PhotoGallery: FC<Props> = ({patient, appointmentId, header}) => {
       <PagedList
         query={query}
         layout="cards"
+        skeleton={<PhotoGridSkeleton />}
         header={
           (header || comparisonButton) && (
             <>
