@@ -1,8 +1,12 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {applyAppointmentChange} from '../../api/appointmentCache';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
 import {useChangeAppointmentStatus} from '../../api/generated/flow';
 import {useWrite} from '../../hooks/useWrite';
+import {useMembership} from '../../state/session';
+import {showToast} from '../../utils/toast';
 import type {SheetAction} from '../sheets/ActionSheet';
 import {APPOINTMENT_TONES} from './appointmentStatus';
 import {CARE_STAGES, type CareStage, isRevert} from './careStages';
@@ -38,6 +42,8 @@ export interface StageChange {
 /** Moves appointments between stages. Pass the result to a StagePromptSheet. */
 export const useStageChange = (): StageChange => {
   const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const {timezone} = useMembership().clinic;
   const [prompt, setPrompt] = useState<StagePrompt | null>(null);
   const mutation = useChangeAppointmentStatus();
 
@@ -47,12 +53,21 @@ export const useStageChange = (): StageChange => {
       data: {status: change.stage, expectedStatus: change.appointment.status},
     });
 
+  const handleChange = (appointment: AppointmentRead): void => {
+    const {patientName: name, status} = appointment;
+    applyAppointmentChange(queryClient, appointment, timezone);
+    if (status === 'finished') {
+      setPrompt({kind: 'followUp', appointment});
+    } else {
+      const stage = t(`appointments.status.${status}`);
+      showToast('success', t('flow.moved', {name, stage}));
+    }
+  };
+
   const write = useWrite(
     {mutateAsync: sendChange},
     {
-      onSuccess: appointment =>
-        appointment.status === 'finished' &&
-        setPrompt({kind: 'followUp', appointment}),
+      onSuccess: handleChange,
       onRejection: {
         slot_unavailable: (_message, _response, {appointment}) =>
           setPrompt({kind: 'walkIn', appointment}),

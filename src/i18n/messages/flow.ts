@@ -44,6 +44,102 @@ export const flow = {
       es: 'Atender sin cita',
     },
   },
+  title: {en: 'Care flow', pt: 'Atendimentos', es: 'Flujo de atención'},
+  moved: {
+    en: '{{name}} moved to “{{stage}}”',
+    pt: '{{name}} passou para “{{stage}}”',
+    es: '{{name}} pasó a «{{stage}}»',
+  },
+  mode: {
+    connecting: {en: 'Connecting', pt: 'Conectando', es: 'Conectando'},
+    live: {en: 'Live', pt: 'Ao vivo', es: 'En vivo'},
+    polling: {en: 'Every 5 s', pt: 'A cada 5 s', es: 'Cada 5 s'},
+    offline: {en: 'Offline', pt: 'Sem rede', es: 'Sin red'},
+  },
+  stages: {
+    scheduled: {
+      tab: {en: 'Scheduled', pt: 'Agendada', es: 'Por llegar'},
+      empty: {
+        en: 'Nobody else is expected today',
+        pt: 'Ninguém mais agendado para hoje',
+        es: 'No se espera a nadie más hoy',
+      },
+    },
+    checked_in: {
+      tab: {en: 'Checked in', pt: 'Recepção', es: 'En espera'},
+      empty: {
+        en: 'Nobody is waiting',
+        pt: 'Ninguém aguardando',
+        es: 'Nadie está esperando',
+      },
+    },
+    in_room: {
+      tab: {en: 'In room', pt: 'Em sala', es: 'En sala'},
+      empty: {
+        en: 'Nobody is being seen',
+        pt: 'Ninguém em atendimento',
+        es: 'Nadie está en consulta',
+      },
+    },
+    finished: {
+      tab: {en: 'Finished', pt: 'Finalizada', es: 'Finalizada'},
+      empty: {
+        en: 'No visit has finished yet',
+        pt: 'Nenhum atendimento finalizado',
+        es: 'Aún no ha terminado ninguna consulta',
+      },
+    },
+  },
+  formDue: {en: 'Form due', pt: 'Ficha pendente', es: 'Ficha pendiente'},
+  finishedAt: {en: 'At {{time}}', pt: 'Às {{time}}', es: 'A las {{time}}'},
+  openAppointment: {
+    en: 'Open appointment',
+    pt: 'Abrir consulta',
+    es: 'Abrir cita',
+  },
+  openRecord: {
+    en: 'Open patient record',
+    pt: 'Abrir prontuário',
+    es: 'Abrir historia clínica',
+  },
+  filter: {
+    title: {
+      en: 'Filter by professional',
+      pt: 'Filtrar por profissional',
+      es: 'Filtrar por profesional',
+    },
+    all: {en: 'Whole clinic', pt: 'Toda a clínica', es: 'Toda la clínica'},
+  },
+  noShows: {
+    title_one: {
+      en: '{{count}} no-show today',
+      pt: '{{count}} falta hoje',
+      es: '{{count}} ausencia hoy',
+    },
+    title_other: {
+      en: '{{count}} no-shows today',
+      pt: '{{count}} faltas hoje',
+      es: '{{count}} ausencias hoy',
+    },
+    message: {
+      en: 'These patients had not arrived 30 minutes after their time.',
+      pt: 'Estes pacientes não chegaram até 30 minutos após o horário.',
+      es: 'Estos pacientes no habían llegado 30 minutos después de su hora.',
+    },
+  },
+  empty: {
+    title: {
+      en: 'No appointments today',
+      pt: 'Nenhuma consulta hoje',
+      es: 'No hay citas hoy',
+    },
+    message: {
+      en: "Today's patients appear here, from arrival to the end of their visit.",
+      pt: 'Os pacientes do dia aparecem aqui, da chegada ao fim do atendimento.',
+      es: 'Los pacientes del día aparecen aquí, desde que llegan hasta que terminan.',
+    },
+    action: {en: 'Add a walk-in', pt: 'Fazer encaixe', es: 'Atender sin cita'},
+  },
 };
 
 export const flowErrors = {

@@ -1,3 +1,4 @@
 import type {FeatureScreens} from '../../types/navigation';
+import CareFlowScreen from './CareFlowScreen';
 
-export const flowScreens: FeatureScreens = {};
+export const flowScreens: FeatureScreens = {staff: {CareFlow: CareFlowScreen}};

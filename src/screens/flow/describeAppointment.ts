@@ -1,0 +1,11 @@
+import type {AppointmentRead} from '../../api/generated/api.schemas';
+import type {Formatter} from '../../i18n/formatter';
+import {getShortName} from '../../utils/names';
+import {joinDetails} from '../../utils/text';
+
+/** For example, "09:45 · Extraction · Dr. Rafael". */
+export const describeAppointment = (
+  {start, service, professionalName}: AppointmentRead,
+  {formatTime}: Formatter,
+): string =>
+  joinDetails(formatTime(start), service, getShortName(professionalName));
