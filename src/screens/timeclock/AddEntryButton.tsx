@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TimesheetRead} from '../../api/generated/api.schemas';
+import WriteButton from '../../components/WriteButton';
+
+const AddEntryButton: FC<{timesheet: TimesheetRead; date?: string}> = ({
+  timesheet: {userId, userName},
+  date,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <WriteButton
+      icon="plus"
+      label={t('timeclock.correction.title')}
+      onPress={() =>
+        navigation.navigate('ClockCorrection', {userId, userName, date})
+      }
+    />
+  );
+};
+
+export default AddEntryButton;
