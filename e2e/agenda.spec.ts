@@ -30,10 +30,13 @@ test('a tap on free time books a new caller there', async ({staff, phone}) => {
   await phone.sheet.locator('input').fill('Carla Mendes');
   await phone.sheet.getByRole('button', {name: /Register|New patient/}).click();
   await phone.getButton('Register patient').click();
+  await phone.getButton(/^Service/).click();
+  await phone.getOption('Filling').click();
+  await expect(phone.getButton(/^Duration/)).toContainText('30 min');
   await phone.getButton('Book appointment').click();
 
   await expect(getAgendaCard(phone, 'Carla Mendes')).toHaveAccessibleName(
-    /11:00 · Cleaning · Dr. Rafael Lima · Scheduled/,
+    /11:00 · Filling · Dr. Rafael Lima · Scheduled/,
   );
 });
 
@@ -61,7 +64,8 @@ test('a walk-in joins the queue', async ({clinic, staff, phone}) => {
   await clinic.createMember('patient', 'Ana Ribeiro');
   await openAgenda(phone, staff);
   await phone.getButton('Add to agenda').click();
-  await phone.getButton('Walk-in').click();
+  await phone.getButton('New appointment').click();
+  await phone.getOption('Walk-in').click();
   await phone.getButton(/^Patient/).click();
   await phone.getButton('Ana Ribeiro').click();
 

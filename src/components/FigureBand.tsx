@@ -51,7 +51,13 @@ const FigureBand: FC<Props> = ({figures, variant}) => {
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     card: {flexDirection: 'row', gap: 0, paddingHorizontal: 0},
-    figure: {flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs},
+    figure: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: '31%',
+      alignItems: 'center',
+      paddingHorizontal: spacing.sm,
+    },
     divided: {borderLeftWidth: 1, borderLeftColor: colors.divider},
   });
 

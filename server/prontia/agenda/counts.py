@@ -7,11 +7,13 @@ from prontia.agenda.schemas import TodayCountsRead
 from prontia.documents.models import Document, DocumentStatus
 from prontia.queries import build_scope_condition
 from prontia.scope import ClinicScope
+from prontia.waitlist.recalls import count_due_recalls
 
 
 async def get_today_counts(session: AsyncSession, scope: ClinicScope) -> TodayCountsRead:
     return TodayCountsRead(
         pending_signature_count=await _count_pending_signatures(session, scope),
+        due_recall_count=await count_due_recalls(session, scope),
     )
 
 

@@ -12,6 +12,7 @@ from prontia.schemas import ApiModel, CalendarDate, NoteText
 
 class TodayCountsRead(ApiModel):
     pending_signature_count: int
+    due_recall_count: int
 
 
 class SlotSuggestionQuery(ApiModel):

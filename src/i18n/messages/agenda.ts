@@ -233,8 +233,8 @@ export const agenda = {
     },
     pendingAnamnesis: {
       en: 'Health form due',
-      pt: 'Anamnese pendente',
-      es: 'Anamnesis pendiente',
+      pt: 'Ficha de saúde pendente',
+      es: 'Ficha de salud pendiente',
     },
     checkInCode: {
       en: 'Check-in code',

@@ -5,13 +5,12 @@ export const today = {
     averageWait: {en: 'Average wait', pt: 'Espera média', es: 'Espera media'},
   },
   shortcuts: {
-    timeClock: {en: 'Time clock', pt: 'Ponto', es: 'Fichaje'},
+    timeClock: {en: 'Time clock', pt: 'Ponto', es: 'Control horario'},
     receptionQr: {
       en: 'Reception QR',
       pt: 'QR da recepção',
       es: 'QR de recepción',
     },
-    reports: {en: 'Reports', pt: 'Relatórios', es: 'Informes'},
   },
   myDay: {en: 'My day', pt: 'Meu dia', es: 'Mi día'},
   wholeClinic: {
@@ -44,6 +43,11 @@ export const today = {
       en: 'Pending signatures',
       pt: 'Assinaturas pendentes',
       es: 'Firmas pendientes',
+    },
+    recallsHint: {
+      en: 'Patients who are due back or want a slot',
+      pt: 'Pacientes que devem voltar ou aguardam vaga',
+      es: 'Pacientes que deben volver o esperan un horario',
     },
     signaturesHint: {
       en: 'Contracts and consents not signed yet',

@@ -51,6 +51,7 @@ const AgendaGrid: FC<Props> = ({data, view}) => {
         key={view.dates.join()}
         columns={columns}
         geometry={geometry}
+        selectedDate={view.date}
         corner={<AgendaFilter view={view} professionals={data.professionals} />}
         renderColumnHeader={column => (
           <ColumnHeader column={column} view={view} />

@@ -1,17 +1,28 @@
+import type {ProfessionalRead} from '../../api/generated/api.schemas';
 import {useListBlocks} from '../../api/generated/scheduling';
 import type {QueryState} from '../../components/feedback/QueryView';
 import {useAppointmentRange} from '../../hooks/useAppointmentRange';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useMembership} from '../../state/session';
 import {addCalendarDays, MINUTE_MS} from '../../utils/calendar';
 import type {AgendaData} from './grid/columns';
 import type {AgendaView} from './useAgendaView';
+
+const moveToFront = (
+  professionals: ProfessionalRead[],
+  professionalId: string | null,
+): ProfessionalRead[] => [
+  ...professionals.filter(({id}) => id === professionalId),
+  ...professionals.filter(({id}) => id !== professionalId),
+];
 
 /** The catalog, appointments and blocks of `view`, as one query. */
 export const useAgendaData = (
   view: AgendaView,
 ): QueryState<AgendaData> & {dataUpdatedAt: number} => {
   const {getInstant} = useFormatter();
+  const ownProfessionalId = useMembership().professionalId;
   const startDate = view.dates[0] ?? view.date;
   const endDate = view.dates.at(-1) ?? view.date;
   const previousDate = addCalendarDays(startDate, -1);
@@ -41,7 +52,11 @@ export const useAgendaData = (
   return {
     data: catalog.data &&
       range.data && {
-        ...catalog.data,
+        services: catalog.data.services,
+        professionals: moveToFront(
+          catalog.data.professionals,
+          ownProfessionalId,
+        ),
         appointments: [...overnightItems, ...range.data].filter(
           ({status}) => view.showsCancelled || status !== 'cancelled',
         ),

@@ -30,6 +30,13 @@ const FollowUpRows: FC = () => {
           trailing={renderCount(counts?.pendingSignatureCount)}
           onPress={() => navigation.navigate('PendingSignatures')}
         />
+        <ListRow
+          title={t('waitlist.recalls.title')}
+          subtitle={t('today.followUp.recallsHint')}
+          leading={<IconTile icon="calendar-refresh-outline" />}
+          trailing={renderCount(counts?.dueRecallCount)}
+          onPress={() => navigation.navigate('Recalls')}
+        />
       </RowGroup>
     </>
   );

@@ -12,6 +12,7 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import SectionHeader from '../../components/layout/SectionHeader';
 import ActivePlans from '../../components/plans/ActivePlans';
 import {useAppointmentRange} from '../../hooks/useAppointmentRange';
+import {useClockSummary} from '../../hooks/useClockSummary';
 import {useToday} from '../../hooks/useNow';
 import {useMembership} from '../../state/session';
 import type {ScreenProps} from '../../types/navigation';
@@ -24,6 +25,7 @@ const TodayScreen: FC<ScreenProps<'Today'>> = ({navigation}) => {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const {professionalId} = useMembership();
+  const clockSummary = useClockSummary();
   const today = useToday();
   const query = useAppointmentRange({startDate: today, endDate: today});
   const [isWholeClinic, setIsWholeClinic] = useState(professionalId === null);
@@ -41,7 +43,7 @@ const TodayScreen: FC<ScreenProps<'Today'>> = ({navigation}) => {
       dataUpdatedAt={query.dataUpdatedAt}>
       <ScrollContent refetch={() => queryClient.invalidateQueries()}>
         <Hero>
-          <Greeting />
+          <Greeting detail={clockSummary} />
         </Hero>
         <DayCounters appointments={query.data} />
         <TodayShortcuts />

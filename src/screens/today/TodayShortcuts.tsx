@@ -11,7 +11,7 @@ const TodayShortcuts: FC = () => {
 
   const reportsShortcut: Shortcut = {
     icon: 'chart-box-outline',
-    label: t('today.shortcuts.reports'),
+    label: t('reports.title'),
     onPress: () => navigation.navigate('Reports'),
   };
   const walkInShortcut: Shortcut = {

@@ -13,6 +13,7 @@ import {useCatalog} from '../../../hooks/useCatalog';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useWrite} from '../../../hooks/useWrite';
 import type {ScreenProps} from '../../../types/navigation';
+import {showToast} from '../../../utils/toast';
 import FormExit from '../forms/FormExit';
 import FormPlaceholder from '../forms/FormPlaceholder';
 import {buildProfessionalOption} from '../forms/formValues';
@@ -39,7 +40,11 @@ const BlockFormScreen: FC<ScreenProps<'BlockForm'>> = ({route}) => {
   const mutation = useCreateBlock();
   const creation = useWrite(mutation, {
     form,
-    successMessage: t('agenda.block.created'),
+    onSuccess: ({affectedAppointments}) => {
+      if (affectedAppointments.length === 0) {
+        showToast('success', t('agenda.block.created'));
+      }
+    },
   });
 
   const submitForm = form.handleSubmit(values =>

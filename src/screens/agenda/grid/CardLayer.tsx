@@ -1,17 +1,15 @@
-import {type FC, useCallback, useLayoutEffect, useRef, useState} from 'react';
+import type {FC} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
-import type {AppointmentRead} from '../../../api/generated/api.schemas';
-import {useFormatter} from '../../../hooks/useFormatter';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {GridColumn} from './columns';
-import {type DragState, getDropTarget, type Point, ZERO_POINT} from './drag';
+import {type DragState, ZERO_POINT} from './drag';
 import DragPreview from './DragPreview';
-import DropSheet, {type Destination} from './DropSheet';
+import DropSheet from './DropSheet';
 import EdgeScroller from './EdgeScroller';
 import type {Geometry, Size} from './geometry';
 import GridCard from './GridCard';
-import {formatMinute} from './minutes';
 import type {GridScroll} from './useGridScroll';
+import {usePendingMove} from './usePendingMove';
 
 const INITIAL_DRAG: DragState = {
   startMinute: 0,
@@ -29,43 +27,13 @@ interface Props {
 
 /** The appointments of all columns, and the drag that moves one of them. */
 const CardLayer: FC<Props> = ({columns, geometry, scroll, viewport}) => {
-  const {getInstant} = useFormatter();
   const isOnline = useIsOnline();
   const drag = useSharedValue(INITIAL_DRAG);
-  const [dragged, setDragged] = useState<AppointmentRead | null>(null);
-  const [destination, setDestination] = useState<Destination | null>(null);
-  const {columnWidth, minuteHeight} = geometry;
-
-  // A ref keeps endDrag stable. Otherwise each live event would render every card.
-  const layout = useRef({columns, geometry});
-  useLayoutEffect(() => {
-    layout.current = {columns, geometry};
-  });
-
-  const endDrag = useCallback(
-    (isCancelled: boolean, state: DragState, scrollOffset: Point) => {
-      const target = getDropTarget(
-        state,
-        scrollOffset,
-        layout.current.geometry,
-      );
-      const column = layout.current.columns[target.columnIndex];
-      if (isCancelled || !target.hasMoved || !column) {
-        setDragged(null);
-        return;
-      }
-      setDestination({
-        professional: column.professional,
-        start: getInstant(column.date, formatMinute(target.minute)),
-      });
-    },
-    [getInstant],
+  const {move, startMove, chooseDestination, clearMove} = usePendingMove(
+    columns,
+    geometry,
   );
-
-  const clearDrag = (): void => {
-    setDragged(null);
-    setDestination(null);
-  };
+  const {columnWidth, minuteHeight} = geometry;
 
   return (
     <>
@@ -80,27 +48,28 @@ const CardLayer: FC<Props> = ({columns, geometry, scroll, viewport}) => {
             width={width * columnWidth}
             height={(end - start) * minuteHeight}
             isDraggable={isOnline && appointment.canReschedule}
-            isDragged={appointment.id === dragged?.id}
+            isDragged={appointment.id === move?.appointment.id}
             drag={drag}
             scrollOffset={scroll.offset}
-            onDragStart={setDragged}
-            onDragEnd={endDrag}
+            onDragStart={startMove}
+            onDragCancel={clearMove}
+            onDrop={chooseDestination}
           />
         )),
       )}
-      {dragged && (
+      {move && (
         <>
           <DragPreview
-            appointment={dragged}
+            appointment={move.appointment}
             drag={drag}
             scrollOffset={scroll.offset}
             geometry={geometry}
           />
-          {destination ? (
+          {move.destination ? (
             <DropSheet
-              appointment={dragged}
-              destination={destination}
-              onClose={clearDrag}
+              appointment={move.appointment}
+              destination={move.destination}
+              onClose={clearMove}
             />
           ) : (
             <EdgeScroller drag={drag} scroll={scroll} viewport={viewport} />

@@ -70,12 +70,12 @@ const GridBackground: FC<Props> = ({columns, geometry}) => {
   );
 };
 
-const createStyles = ({colors}: Theme) =>
+const createStyles = ({colors, tones, isDark}: Theme) =>
   StyleSheet.create({
     background: {
       flex: 1,
       flexDirection: 'row',
-      backgroundColor: colors.background,
+      backgroundColor: isDark ? colors.background : tones.neutral.background,
     },
     column: {flex: 1, borderLeftWidth: 1, borderLeftColor: colors.divider},
     workingHours: {

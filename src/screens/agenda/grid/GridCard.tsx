@@ -1,5 +1,5 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {type FC, memo} from 'react';
+import {type FC, memo, useEffect} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import type {DerivedValue, SharedValue} from 'react-native-reanimated';
@@ -20,7 +20,8 @@ interface Props extends Frame {
   drag: SharedValue<DragState>;
   scrollOffset: DerivedValue<Point>;
   onDragStart(appointment: AppointmentRead): void;
-  onDragEnd(isCancelled: boolean, drag: DragState, scrollOffset: Point): void;
+  onDragCancel(): void;
+  onDrop(drag: DragState, scrollOffset: Point): void;
 }
 
 const GridCard: FC<Props> = ({
@@ -31,7 +32,8 @@ const GridCard: FC<Props> = ({
   drag,
   scrollOffset,
   onDragStart,
-  onDragEnd,
+  onDragCancel,
+  onDrop,
   ...frame
 }) => {
   const gesture = usePanGesture({
@@ -53,9 +55,19 @@ const GridCard: FC<Props> = ({
       });
     },
     onDeactivate: ({canceled}) => {
-      scheduleOnRN(onDragEnd, canceled, drag.get(), scrollOffset.get());
+      if (canceled) {
+        scheduleOnRN(onDragCancel);
+      } else {
+        scheduleOnRN(onDrop, drag.get(), scrollOffset.get());
+      }
     },
   });
+
+  // A live event can unmount the card during its drag, and the gesture then reports no end.
+  useEffect(
+    () => (isDragged ? onDragCancel : undefined),
+    [isDragged, onDragCancel],
+  );
 
   return (
     <View style={[cardStyles.frame, frame]}>

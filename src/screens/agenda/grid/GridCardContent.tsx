@@ -19,7 +19,7 @@ import {STATUS_ICONS} from '../statusIcons';
 import {cardStyles, NARROW_CARD_WIDTH} from './cardStyles';
 import type {Size} from './geometry';
 
-const THREE_LINE_HEIGHT = 62;
+const THREE_LINE_HEIGHT = 60;
 
 interface Props extends Size {
   appointment: AppointmentRead;

@@ -8,6 +8,8 @@ import type {GridColumn} from './columns';
 import type {Geometry} from './geometry';
 import {parseMinute} from './minutes';
 
+const DOT_SIZE = 8;
+
 interface Props {
   columns: GridColumn[];
   geometry: Geometry;
@@ -28,16 +30,35 @@ const NowLine: FC<Props> = ({columns, geometry}) => {
     left: columns.findIndex(isToday) * geometry.columnWidth,
     width: columns.filter(isToday).length * geometry.columnWidth,
   };
-  return <View style={[styles.line, frame]} />;
+  return (
+    <View style={[styles.frame, frame]}>
+      <View style={styles.dot} />
+      <View style={styles.line} />
+    </View>
+  );
 };
 
 const createStyles = ({tones}: Theme) =>
   StyleSheet.create({
-    line: {
+    frame: {
       position: 'absolute',
-      height: 2,
-      backgroundColor: tones.error.text,
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginTop: -DOT_SIZE / 2,
       pointerEvents: 'none',
+    },
+    dot: {
+      width: DOT_SIZE,
+      height: DOT_SIZE,
+      borderRadius: DOT_SIZE / 2,
+      backgroundColor: tones.error.text,
+    },
+    // Translucent, so that a name under it stays legible.
+    line: {
+      flex: 1,
+      height: 2,
+      opacity: 0.45,
+      backgroundColor: tones.error.text,
     },
   });
 

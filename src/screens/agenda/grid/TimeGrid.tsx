@@ -19,6 +19,8 @@ import {useGridScroll} from './useGridScroll';
 interface Props {
   columns: GridColumn[];
   geometry: Geometry;
+  /** The grid opens with the first column of this date in view. */
+  selectedDate: string;
   /** Drawn above the hour labels. */
   corner: ReactNode;
   renderColumnHeader(column: GridColumn): ReactNode;
@@ -28,6 +30,7 @@ interface Props {
 const TimeGrid: FC<Props> = ({
   columns,
   geometry,
+  selectedDate,
   corner,
   renderColumnHeader,
 }) => {
@@ -51,6 +54,18 @@ const TimeGrid: FC<Props> = ({
   }));
   const contentWidth = columns.length * columnWidth;
   const layerProps = {columns, geometry};
+
+  const scrollToInitialMinute = (): void =>
+    verticalView.current?.scrollTo({
+      y: initialMinute * minuteHeight,
+      animated: false,
+    });
+
+  const scrollToSelectedDate = (): void =>
+    horizontalView.current?.scrollTo({
+      x: columns.findIndex(({date}) => date === selectedDate) * columnWidth,
+      animated: false,
+    });
 
   return (
     <View style={styles.grid}>
@@ -79,12 +94,7 @@ const TimeGrid: FC<Props> = ({
             height: layout.height,
           })
         }
-        onContentSizeChange={() =>
-          verticalView.current?.scrollTo({
-            y: initialMinute * minuteHeight,
-            animated: false,
-          })
-        }
+        onContentSizeChange={scrollToInitialMinute}
         contentContainerStyle={styles.content}>
         <View aria-hidden style={[styles.gutter, {width: gutterWidth}]}>
           {HOUR_STARTS.map(minute => (
@@ -102,6 +112,7 @@ const TimeGrid: FC<Props> = ({
           ref={horizontalView}
           horizontal
           bounces={false}
+          onContentSizeChange={scrollToSelectedDate}
           showsHorizontalScrollIndicator={false}>
           <View
             style={{width: contentWidth, height: DAY_MINUTES * minuteHeight}}>

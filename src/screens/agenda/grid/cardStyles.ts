@@ -16,14 +16,13 @@ export interface Frame {
 export const cardStyles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    paddingHorizontal: CARD_GAP,
-    paddingTop: CARD_GAP,
+    padding: CARD_GAP / 2,
   },
   card: {
     flex: 1,
     overflow: 'hidden',
     paddingHorizontal: spacing.sm,
-    paddingVertical: 6,
+    paddingVertical: spacing.xs,
     borderRadius: spacing.sm,
   },
   narrowCard: {paddingLeft: spacing.xs, paddingRight: 0},

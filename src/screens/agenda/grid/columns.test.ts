@@ -84,7 +84,7 @@ it('extends a short appointment to the minimum card size', () => {
   ];
 
   expect(getColumns({appointments})).toMatchObject([
-    {cards: [{start: 600, end: 625}]},
+    {cards: [{start: 600, end: 624}]},
   ]);
 });
 

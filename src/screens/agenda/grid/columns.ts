@@ -15,7 +15,7 @@ import {
   type Span,
 } from './minutes';
 
-const MIN_CARD_MINUTES_RANGE = {min: 15, max: 25};
+const MIN_CARD_MINUTES_RANGE = {min: 15, max: 24};
 
 export type ProfessionalReference = Pick<ProfessionalRead, 'id' | 'name'>;
 

@@ -3,10 +3,10 @@ import {COMPACT_MAX_FONT_SCALE, sizes} from '../../../theme/tokens';
 import type {GridColumn} from './columns';
 import {DAY_MINUTES} from './minutes';
 
-export const CARD_GAP = 2;
+export const CARD_GAP = 4;
 
 const GUTTER_WIDTH = 50;
-const MIN_COLUMN_WIDTHS = {day: 128, week: sizes.touchTarget + 2 * CARD_GAP};
+const MIN_COLUMN_WIDTHS = {day: 128, week: sizes.touchTarget + CARD_GAP};
 /** The visible part of the next column, which shows that the grid scrolls sideways. */
 const PARTIAL_COLUMN_FRACTION = 0.3;
 const TAP_STEP_MINUTES = 30;
