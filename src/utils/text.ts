@@ -6,3 +6,10 @@ export const capitalizeFirst = (text: string): string =>
 export const joinDetails = (
   ...parts: (string | false | null | undefined)[]
 ): string => parts.filter(Boolean).join(' · ');
+
+/** Removes accents and converts to lower case. */
+export const normalizeText = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();

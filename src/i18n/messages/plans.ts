@@ -221,8 +221,8 @@ export const plans = {
   editor: {
     title: {
       en: 'Plan name (optional)',
-      pt: 'Nome do plano (opcional)',
-      es: 'Nombre del plan (opcional)',
+      pt: 'Nome (opcional)',
+      es: 'Nombre (opcional)',
     },
     save: {
       en: 'Save as draft',
@@ -403,16 +403,6 @@ export const plans = {
   },
   contract: {
     title: {en: 'Contract', pt: 'Contrato', es: 'Contrato'},
-    status: {
-      draft: {en: 'Draft', pt: 'Rascunho', es: 'Borrador'},
-      released: {en: 'Released', pt: 'Liberado', es: 'Emitido'},
-      pending_signature: {
-        en: 'Awaiting signature',
-        pt: 'Aguardando assinatura',
-        es: 'Pendiente de firma',
-      },
-      signed: {en: 'Signed', pt: 'Assinado', es: 'Firmado'},
-    },
     issue: {en: 'Issue contract', pt: 'Emitir contrato', es: 'Emitir contrato'},
     issueHint: {
       en: "With this plan's items and total",

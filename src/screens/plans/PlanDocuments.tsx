@@ -48,7 +48,7 @@ const PlanDocuments: FC<{plan: PlanRead}> = ({plan}) => {
           <ListRow
             leading={<IconTile icon="file-sign" />}
             title={t('plans.contract.title')}
-            subtitle={t(`plans.contract.status.${contractStatus}`)}
+            subtitle={t(`documents.status.${contractStatus}`)}
             onPress={() =>
               navigation.navigate('Document', {documentId: contractDocumentId})
             }

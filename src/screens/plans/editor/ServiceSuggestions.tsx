@@ -3,14 +3,7 @@ import type {ServiceRead} from '../../../api/generated/api.schemas';
 import {useListServices} from '../../../api/generated/clinics';
 import ChipGroup from '../../../components/ChipGroup';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {joinDetails} from '../../../utils/text';
-
-const normalizeName = (name: string): string =>
-  name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
+import {joinDetails, normalizeText} from '../../../utils/text';
 
 interface Props {
   /** What the procedure field holds. */
@@ -25,7 +18,8 @@ const ServiceSuggestions: FC<Props> = ({text, onSelect}) => {
   const selectedService = services.find(({name}) => name === text);
   const suggestions = services.filter(
     ({name}) =>
-      selectedService || normalizeName(name).includes(normalizeName(text)),
+      selectedService ||
+      normalizeText(name).includes(normalizeText(text.trim())),
   );
 
   if (suggestions.length === 0) {
