@@ -104,7 +104,7 @@ def _draw_signature(name: str) -> bytes:
             elevation = height * (1 - cos(tau * progress)) / 2
             x = 30 + 44 * (letter_index + progress) + 20 * sin(tau * progress) + elevation / 3
             points.append((x, 250 - elevation - x / 25))
-    image = Image.new("RGBA", (900, 300))
+    image = Image.new("RGBA", (round(points[-1][0]) + 30, 300))
     ImageDraw.Draw(image).line(points, fill="#12292E", width=5, joint="curve")
     output = BytesIO()
     image.save(output, "PNG")

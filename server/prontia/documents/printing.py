@@ -32,11 +32,15 @@ _WITHDRAWN = Message(en="Withdrawn", pt="Retirado", es="Retirado")
 
 async def render_document_pdf(session: AsyncSession, document: Document) -> bytes:
     """Render `document`, which the caller has loaded within its scope."""
+    return await render_pdf(await load_pdf_content(session, document))
+
+
+async def load_pdf_content(session: AsyncSession, document: Document) -> PdfContent:
     clinic = await session.get_one(Clinic, document.clinic_id)
     snapshot = await load_snapshot(session, document)
     statement = SELECT_SIGNATURES.where(Signature.document_id == document.id)
     signatures = (await session.exec(statement)).all()
-    content = PdfContent(
+    return PdfContent(
         letterhead=Letterhead(clinic.name, clinic.address, clinic.phone),
         locale=clinic.locale,
         title=document.title,
@@ -50,7 +54,6 @@ async def render_document_pdf(session: AsyncSession, document: Document) -> byte
             *build_evidence_page(clinic, document, signatures),
         ],
     )
-    return await render_pdf(content)
 
 
 def _get_watermark(document: Document, locale: Locale) -> str | None:

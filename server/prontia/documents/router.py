@@ -15,6 +15,7 @@ from prontia.documents.schemas import (
     DocumentWithdrawal,
     SignatureUpload,
 )
+from prontia.pdf.rendering import render_pdf
 from prontia.pdf.response import PdfResponse
 from prontia.schemas import Page
 
@@ -90,7 +91,10 @@ async def sign_document(
 async def get_document_pdf(session: Session, scope: MemberScope, document_id: UUID) -> PdfResponse:
     document = await access.get_visible_document(session, scope, document_id)
     access.record_document_event(session, scope, document, AuditAction.EXPORTED)
-    return PdfResponse(await printing.render_document_pdf(session, document), document.title)
+    content = await printing.load_pdf_content(session, document)
+    # Return the connection to the pool, because rendering can wait behind other PDFs.
+    await session.commit()
+    return PdfResponse(await render_pdf(content), document.title)
 
 
 @router.get("/documents/{document_id}/signatures/{signature_id}/image", response_class=Response)

@@ -9,7 +9,7 @@ from reportlab.platypus import BaseDocTemplate, Frame, PageTemplate
 
 from prontia.pdf import styles
 from prontia.pdf.canvas import NumberedCanvas
-from prontia.pdf.content import Letterhead, PdfContent
+from prontia.pdf.content import Letterhead, PdfContent, SignatureRow
 from prontia.pdf.flowables import build_flowables, build_letterhead, build_paragraph
 
 _LETTERHEAD_TOP_MARGIN = 40
@@ -26,6 +26,9 @@ async def render_pdf(content: PdfContent) -> bytes:
 def _build_pdf(content: PdfContent) -> bytes:
     flowables = [build_paragraph(content.title, styles.TITLE)]
     for block in content.blocks:
+        if isinstance(block, SignatureRow):
+            # A page that holds only signatures could be attached to any other text.
+            flowables[-1].keepWithNext = True
         flowables.extend(build_flowables(block))
     output = BytesIO()
     template = BaseDocTemplate(

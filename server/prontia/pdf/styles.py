@@ -27,12 +27,12 @@ for _font_name in (REGULAR_FONT, BOLD_FONT):
 
 VALUE = ParagraphStyle("value", fontName=REGULAR_FONT, fontSize=9, leading=13, textColor=TEXT_COLOR)
 LABEL = ParagraphStyle("label", VALUE, textColor=SECONDARY_TEXT_COLOR)
-BODY = ParagraphStyle("body", VALUE, fontSize=10.5, leading=16, spaceAfter=6, allowWidows=False)
+BODY = ParagraphStyle("body", VALUE, fontSize=10, leading=14, spaceAfter=6, allowWidows=False)
 LIST_ITEM = ParagraphStyle(
     "list_item", BODY, leftIndent=14, bulletIndent=2, bulletFontName=REGULAR_FONT, spaceAfter=3
 )
 HEADING = ParagraphStyle(
-    "heading", BODY, fontName=BOLD_FONT, spaceBefore=12, spaceAfter=3, keepWithNext=True
+    "heading", BODY, fontName=BOLD_FONT, spaceBefore=10, spaceAfter=3, keepWithNext=True
 )
 TITLE = ParagraphStyle("title", BODY, fontName=BOLD_FONT, fontSize=18, leading=24, spaceAfter=12)
 CLINIC_NAME = ParagraphStyle(

@@ -1,6 +1,5 @@
 import pytest
 
-from prontia.accounts.models import Membership
 from tests.support.documents import create_draft, issue_document, send_signature
 
 
@@ -20,7 +19,7 @@ def signed_contract(patient, contract):
 
 
 @pytest.fixture
-def guardian(database, clinic, patient):
-    member = clinic.create_member("patient", name="Clara Ribeiro", patient_id=patient.patient_id)
-    database.update_row(Membership, member.membership_id, relationship="child")
-    return member
+def guardian(clinic, patient):
+    return clinic.create_member(
+        "patient", name="Clara Ribeiro", patient_id=patient.patient_id, relationship="child"
+    )

@@ -63,3 +63,10 @@ def test_longest_letterhead_wraps():
     [page_text] = render_page_texts(letterhead=Letterhead("W" * 200, "W" * 200, None))
 
     assert page_text.count("W") == 400
+
+
+@pytest.mark.parametrize("line_count", [26, 28, 30])
+def test_signatures_share_a_page_with_the_last_paragraph(line_count):
+    blocks = [*[Text("Clause")] * line_count, Text("Last"), SignatureRow([SignatureLine("Ana")])]
+
+    assert "Last Ana" in render_page_texts(*blocks)[-1]
