@@ -1,4 +1,5 @@
 import type {Member} from './support/clinic';
+import {getClinicInstant} from './support/clinicTime';
 import {releaseDocument} from './support/documents';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/phone';
@@ -141,4 +142,30 @@ test('staff withdraw a contract with a reason', async ({
 
   await expect(phone.getText(/· Wrong price$/)).toBeVisible();
   expect((await patient.api.get('/documents')).items).toEqual([]);
+});
+
+test("a plan's contract has its items and total", async ({
+  clinic,
+  staff,
+  patient,
+  phone,
+}) => {
+  const appointment = await clinic.bookAppointment(
+    patient,
+    getClinicInstant(2, '10:00'),
+  );
+  const plan = await staff.api.post('/plans', {
+    appointmentId: appointment.id,
+    items: [{procedure: 'Filling', teeth: [36], qty: 2, unitPrice: '100.00'}],
+  });
+  const {quoteDocumentId} = await staff.api.post(`/plans/${plan.id}/quote`);
+  await staff.api.post(`/plans/${plan.id}/approve`, {quoteDocumentId});
+  await phone.logIn(staff);
+  await phone.openScreen('Plan', {planId: plan.id});
+  await phone.getButton(/contract/i).click();
+
+  await phone.getButton('Preview').click();
+
+  await expect(phone.getText(/^The total is R\$200.00/)).toBeVisible();
+  await expect(phone.getText(/Filling/)).toBeVisible();
 });

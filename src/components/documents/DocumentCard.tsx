@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {DocumentRead} from '../../api/generated/api.schemas';
@@ -22,6 +22,8 @@ interface Props {
   title?: string;
   /** Precedes the date under the title. */
   detail: string;
+  /** Replaces the status pill. */
+  status?: ReactNode;
   /** Adds a Sign button, which opens the document so that it is read first. */
   hasSignButton?: boolean;
 }
@@ -30,6 +32,7 @@ const DocumentCard: FC<Props> = ({
   document,
   title = document.title,
   detail,
+  status,
   hasSignButton,
 }) => {
   const {t} = useTranslation();
@@ -54,7 +57,7 @@ const DocumentCard: FC<Props> = ({
           <AppText variant="caption" color="secondaryText">
             {joinDetails(detail, date)}
           </AppText>
-          <DocumentStatusPill document={document} />
+          {status ?? <DocumentStatusPill document={document} />}
         </Column>
         <Icon name="chevron-right" color="secondaryText" />
       </Touchable>

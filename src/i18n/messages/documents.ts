@@ -14,7 +14,7 @@ export const documents = {
   signAndRelease: {
     en: 'Sign and release',
     pt: 'Assinar e liberar',
-    es: 'Firmar y publicar',
+    es: 'Firmar y entregar',
   },
   toSign: {en: 'To sign', pt: 'Para assinar', es: 'Por firmar'},
   signatureOf: {
@@ -74,7 +74,7 @@ export const documents = {
   },
   status: {
     draft: {en: 'Draft', pt: 'Rascunho', es: 'Borrador'},
-    released: {en: 'Released', pt: 'Liberado', es: 'Publicado'},
+    released: {en: 'Released', pt: 'Liberado', es: 'Entregado'},
     pending_signature: {
       en: 'Awaiting signature',
       pt: 'Aguarda assinatura',
@@ -224,7 +224,7 @@ export const documents = {
       emptyMessage: {
         en: "A contract or consent that hasn't been released yet appears here.",
         pt: 'Contratos e consentimentos ainda não liberados aparecem aqui.',
-        es: 'Aquí aparecen los contratos y consentimientos aún sin publicar.',
+        es: 'Aquí aparecen los contratos y consentimientos aún sin entregar.',
       },
     },
   },
@@ -241,7 +241,7 @@ export const documents = {
     released: {
       en: 'Released by the clinic',
       pt: 'Liberado pela clínica',
-      es: 'Publicado por la clínica',
+      es: 'Entregado por la clínica',
     },
     withdrawn: {
       en: 'Withdrawn by the clinic',
@@ -275,7 +275,7 @@ export const documents = {
       title: {
         en: 'Not released yet',
         pt: 'Ainda não liberado',
-        es: 'Aún sin publicar',
+        es: 'Aún sin entregar',
       },
       detail: {
         en: "The patient can't see this draft",
@@ -351,36 +351,36 @@ export const documents = {
     message: {
       en: 'The document can be signed and released once this is filled in.',
       pt: 'O documento poderá ser assinado e liberado depois desse preenchimento.',
-      es: 'El documento se podrá firmar y publicar cuando se complete.',
+      es: 'El documento se podrá firmar y entregar cuando se complete.',
     },
     openRecord: {
       en: 'Open patient record',
       pt: 'Abrir prontuário',
-      es: 'Abrir ficha',
+      es: 'Abrir historia clínica',
     },
   },
   release: {
     action: {
       en: 'Release to the patient',
       pt: 'Liberar para o paciente',
-      es: 'Publicar para el paciente',
+      es: 'Entregar al paciente',
     },
-    only: {en: 'Release only', pt: 'Apenas liberar', es: 'Solo publicar'},
+    only: {en: 'Release only', pt: 'Apenas liberar', es: 'Solo entregar'},
     title: {
       en: 'Release to {{name}}?',
       pt: 'Liberar para {{name}}?',
-      es: '¿Publicar para {{name}}?',
+      es: '¿Entregar a {{name}}?',
     },
     message: {
       en: "The document appears in the patient's app, and can no longer be edited.",
       pt: 'O documento aparece no app do paciente e não poderá mais ser editado.',
       es: 'El documento aparecerá en la app del paciente y ya no se podrá editar.',
     },
-    confirm: {en: 'Release', pt: 'Liberar', es: 'Publicar'},
+    confirm: {en: 'Release', pt: 'Liberar', es: 'Entregar'},
     success: {
       en: 'Released to the patient',
       pt: 'Liberado para o paciente',
-      es: 'Publicado para el paciente',
+      es: 'Entregado al paciente',
     },
   },
   deletion: {
@@ -397,7 +397,7 @@ export const documents = {
     message: {
       en: "It is removed from the patient's record, and can't be recovered.",
       pt: 'Ele sai do prontuário e não poderá ser recuperado.',
-      es: 'Se quitará de la ficha del paciente y no se podrá recuperar.',
+      es: 'Se quitará de la historia clínica y no se podrá recuperar.',
     },
     success: {
       en: 'Draft deleted',
@@ -419,7 +419,7 @@ export const documents = {
     message: {
       en: "The patient will no longer see it. It stays in the record, marked as withdrawn, and this can't be undone.",
       pt: 'O paciente deixa de vê-lo. Ele fica no prontuário, marcado como retirado, e isso não pode ser desfeito.',
-      es: 'El paciente dejará de verlo. Quedará en la ficha, marcado como retirado, y no se puede deshacer.',
+      es: 'El paciente dejará de verlo. Quedará en la historia clínica, marcado como retirado, y no se puede deshacer.',
     },
     reason: {en: 'Reason', pt: 'Motivo', es: 'Motivo'},
     success: {
@@ -597,7 +597,7 @@ export const documents = {
     saved: {
       en: 'Draft saved to the record',
       pt: 'Rascunho salvo no prontuário',
-      es: 'Borrador guardado en la ficha',
+      es: 'Borrador guardado en la historia clínica',
     },
   },
   issue: {
@@ -636,16 +636,16 @@ export const documents = {
         title: {
           en: 'Sign for the clinic and release',
           pt: 'Assine pela clínica e libere',
-          es: 'Firma por la clínica y publica',
+          es: 'Firma por la clínica y entrega',
         },
         detail: {
           en: 'Or release it without signing',
           pt: 'Ou libere sem assinar',
-          es: 'O publícalo sin firmar',
+          es: 'O entrégalo sin firmar',
         },
       },
       consent: {
-        title: {en: 'Release it', pt: 'Libere o documento', es: 'Publícalo'},
+        title: {en: 'Release it', pt: 'Libere o documento', es: 'Entrégalo'},
         detail: {
           en: 'The patient is notified in the app',
           pt: 'O paciente é avisado no app',
@@ -680,12 +680,12 @@ export const documentsErrors = {
   not_document_author: {
     en: 'Only the author can change or release this draft.',
     pt: 'Somente o autor pode alterar ou liberar este rascunho.',
-    es: 'Solo el autor puede modificar o publicar este borrador.',
+    es: 'Solo el autor puede modificar o entregar este borrador.',
   },
   document_frozen: {
     en: 'This document was released or signed, and can no longer be changed.',
     pt: 'Este documento já foi liberado ou assinado e não pode mais ser alterado.',
-    es: 'Este documento ya se publicó o se firmó y no se puede modificar.',
+    es: 'Este documento ya se entregó o se firmó y no se puede modificar.',
   },
   document_withdrawn: {
     en: 'The clinic withdrew this document.',

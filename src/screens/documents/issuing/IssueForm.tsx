@@ -12,6 +12,7 @@ import {
   createDocument,
   getGetDocumentQueryKey,
 } from '../../../api/generated/documents';
+import {createPlanContract} from '../../../api/generated/plans';
 import {DOCUMENT_ICONS} from '../../../components/documents/documentIcons';
 import Notice from '../../../components/feedback/Notice';
 import SelectField from '../../../components/form/SelectField';
@@ -64,7 +65,8 @@ const IssueForm: FC<Props> = ({
 
   const createDraft = (
     request: DocumentCreate & {templateId: string},
-  ): Promise<DocumentRead> => createDocument(request);
+  ): Promise<DocumentRead> =>
+    planId ? createPlanContract(planId, request) : createDocument(request);
 
   const creation = useWrite(
     {mutateAsync: createDraft},

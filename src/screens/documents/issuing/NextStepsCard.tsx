@@ -1,33 +1,36 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/layout/Card';
+import Icon from '../../../components/Icon';
+import RowGroup from '../../../components/layout/RowGroup';
+import SectionHeader from '../../../components/layout/SectionHeader';
+import ListRow from '../../../components/ListRow';
 import type {RouteParams} from '../../../types/navigation';
-import TimelineStep from '../TimelineStep';
 
 const NextStepsCard: FC<Pick<RouteParams['IssueDocument'], 'type'>> = ({
   type,
 }) => {
   const {t} = useTranslation();
   return (
-    <Card>
-      <AppText role="heading" variant="heading">
-        {t('documents.issue.nextSteps')}
-      </AppText>
-      {(['preview', type] as const).map(step => (
-        <TimelineStep
-          key={step}
-          state="future"
-          title={t(`documents.issue.step.${step}.title`)}
-          detail={t(`documents.issue.step.${step}.detail`)}
+    <>
+      <SectionHeader title={t('documents.issue.nextSteps')} />
+      <RowGroup>
+        <ListRow
+          leading={<Icon name="numeric-1-circle" />}
+          title={t('documents.issue.step.preview.title')}
+          subtitle={t('documents.issue.step.preview.detail')}
         />
-      ))}
-      <TimelineStep
-        state="future"
-        title={t('documents.timeline.patient.title')}
-        detail={t('documents.timeline.patient.detail')}
-      />
-    </Card>
+        <ListRow
+          leading={<Icon name="numeric-2-circle" />}
+          title={t(`documents.issue.step.${type}.title`)}
+          subtitle={t(`documents.issue.step.${type}.detail`)}
+        />
+        <ListRow
+          leading={<Icon name="numeric-3-circle" />}
+          title={t('documents.timeline.patient.title')}
+          subtitle={t('documents.timeline.patient.detail')}
+        />
+      </RowGroup>
+    </>
   );
 };
 

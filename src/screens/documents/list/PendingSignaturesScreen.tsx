@@ -6,6 +6,7 @@ import {useListDocumentsInfinite} from '../../../api/generated/documents';
 import {PAGED_QUERY} from '../../../api/queryClient';
 import DocumentCard from '../../../components/documents/DocumentCard';
 import NewDocumentButton from '../../../components/documents/NewDocumentButton';
+import SignatureProgress from '../../../components/documents/SignatureProgress';
 import EmptyState from '../../../components/feedback/EmptyState';
 import {FLOATING_BUTTON_CLEARANCE} from '../../../components/FloatingButton';
 import Header from '../../../components/layout/Header';
@@ -47,6 +48,7 @@ const PendingSignaturesScreen: FC = () => {
             document={document}
             title={document.patientName}
             detail={document.title}
+            status={<SignatureProgress document={document} />}
           />
         )}
         emptyState={

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {DocumentRead} from '../../../api/generated/api.schemas';
@@ -10,6 +11,7 @@ import {useDevice} from '../../../context/DeviceContext';
 import type {LocationFailure, Position} from '../../../device/location';
 import {useRequestPosition} from '../../../hooks/useRequestPosition';
 import {useWrite} from '../../../hooks/useWrite';
+import {showToast} from '../../../utils/toast';
 import type {SignatureDraft} from './useSignatureDraft';
 
 interface Signing {
@@ -30,6 +32,7 @@ export const useSigning = (
   draft: SignatureDraft,
   onSigned: () => void,
 ): Signing => {
+  const navigation = useNavigation();
   const {files} = useDevice();
   const queryClient = useQueryClient();
   const requestPosition = useRequestPosition();
@@ -53,6 +56,12 @@ export const useSigning = (
       : signedDocument;
   };
 
+  const abandonSigning = (message: string): void => {
+    showToast('error', message);
+    draft.changeImage(null);
+    navigation.goBack();
+  };
+
   const upload = useWrite(
     {mutateAsync: uploadSignature},
     {
@@ -63,6 +72,10 @@ export const useSigning = (
         );
         onSigned();
         return draft.changeImage(null);
+      },
+      onRejection: {
+        document_not_signable: abandonSigning,
+        not_found: abandonSigning,
       },
     },
   );

@@ -1,17 +1,13 @@
-import {useQuery} from '@tanstack/react-query';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
-import {downloadFile} from '../../../api/downloadFile';
 import type {SignatureRead} from '../../../api/generated/api.schemas';
-import {TRANSIENT_QUERY} from '../../../api/queryClient';
 import AppText from '../../../components/AppText';
 import Skeleton from '../../../components/feedback/Skeleton';
 import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
-import {useDevice} from '../../../context/DeviceContext';
+import {useImageFile} from '../../../components/photos/useImageFile';
 import {useStyles} from '../../../context/ThemeContext';
-import {useMembership} from '../../../state/session';
 import type {Theme} from '../../../theme/theme';
 import {radii} from '../../../theme/tokens';
 
@@ -20,19 +16,7 @@ const IMAGE_HEIGHT = 112;
 const SignatureCard: FC<{signature: SignatureRead}> = ({signature}) => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {files} = useDevice();
-  const location = {
-    directory: useMembership().id,
-    fileName: `${signature.id}.png`,
-  };
-  const {data: uri, isLoading} = useQuery({
-    ...TRANSIENT_QUERY,
-    queryKey: [signature.imagePath],
-    queryFn: async () =>
-      (await files.findFileUri(location)) ??
-      downloadFile(files, signature.imagePath, location),
-    networkMode: 'offlineFirst',
-  });
+  const {data: uri, isLoading} = useImageFile(signature.imagePath);
 
   return (
     <Card>
