@@ -42,10 +42,11 @@ class Database:
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database(*, is_durable=False):
     name = f"prontia_test_{secrets.token_hex(6)}"
     _execute_on_server(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'")
-    _execute_on_server(f"ALTER DATABASE {name} SET synchronous_commit = off")
+    if not is_durable:
+        _execute_on_server(f"ALTER DATABASE {name} SET synchronous_commit = off")
     try:
         yield _build_url(name)
     finally:
