@@ -18,11 +18,13 @@ ALGORITHM = "HS256"
 class TokenKind(StrEnum):
     ACCESS = "access"
     REFRESH = "refresh"
+    CONSOLE = "console"
 
 
 TOKEN_LIFETIMES = {
     TokenKind.ACCESS: timedelta(minutes=15),
     TokenKind.REFRESH: timedelta(days=30),
+    TokenKind.CONSOLE: timedelta(hours=8),
 }
 
 

@@ -13,12 +13,17 @@ class AuditEntity(StrEnum):
     ANAMNESIS = "anamnesis"
     APPOINTMENT = "appointment"
     ATTACHMENT = "attachment"
+    CHECK_IN_TOKEN = "check_in_token"
     CLINIC = "clinic"
     CLOCK_ENTRY = "clock_entry"
     DOCUMENT = "document"
+    ISSUER = "issuer"
     PATIENT = "patient"
     PAYMENT = "payment"
+    PIX_ACCOUNT = "pix_account"
     PLAN = "plan"
+    PROFESSIONAL = "professional"
+    SERVICE = "service"
     TITLE = "title"
 
 
@@ -49,6 +54,7 @@ class AuditAction(StrEnum):
     BLOCKED = "blocked"
     UNBLOCKED = "unblocked"
     DEACTIVATED = "deactivated"
+    REACTIVATED = "reactivated"
     MEMBERSHIP_ADDED = "membership_added"
     PASSWORD_CHANGED = "password_changed"
     PASSWORD_RESET = "password_reset"
@@ -60,10 +66,10 @@ class AuditEvent(ClinicRow, table=True):
     __tablename__ = "audit_event"
     __table_args__ = (Index(None, "clinic_id", "created_at", "id"),)
 
-    user_id: UUID | None
+    user_id: UUID | None = Field(index=True)
     user_name: str | None
     entity: AuditEntity = Field(sa_type=create_enum_type(AuditEntity))
     entity_id: UUID = Field(index=True)
     action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
-    patient_id: UUID | None
+    patient_id: UUID | None = Field(index=True)
     details: dict[str, str] = Field(sa_type=JSONB)

@@ -57,6 +57,10 @@ class Issuer(ClinicRow, table=True):
     tax_id: str
     active: bool = True
 
+    @property
+    def name(self) -> str:
+        return self.legal_name
+
 
 class Service(ClinicRow, table=True):
     __table_args__ = (CheckConstraint("duration_minutes > 0", name="positive_duration"),)
@@ -72,6 +76,10 @@ class Professional(ClinicRow, table=True):
     specialty: str
     council_number: str | None
     active: bool = True
+
+
+# Appointments and documents refer to these rows, so they are deactivated and never deleted.
+CatalogRow = Issuer | Service | Professional
 
 
 class ProfessionalService(ClinicRow, table=True):

@@ -82,20 +82,20 @@ class WorkingInterval(ApiModel):
         return self
 
 
+def sort_intervals(intervals: list[WorkingInterval]) -> list[WorkingInterval]:
+    """Return `intervals` in weekly order, or raise ValueError if two of them overlap."""
+    sorted_intervals = sorted(intervals, key=lambda item: (item.weekday, item.start))
+    for previous, current in pairwise(sorted_intervals):
+        if previous.weekday == current.weekday and previous.end > current.start:
+            raise ValueError(f"two intervals overlap on weekday {current.weekday}")
+    return sorted_intervals
+
+
 class ProfessionalInput(ApiModel):
     name: ShortText
     specialty: ShortText
     council_number: ShortText | None = None
-    working_hours: list[WorkingInterval]
-
-    @field_validator("working_hours")
-    @classmethod
-    def check_overlaps(cls, intervals: list[WorkingInterval]) -> list[WorkingInterval]:
-        sorted_intervals = sorted(intervals, key=lambda item: (item.weekday, item.start))
-        for previous, current in pairwise(sorted_intervals):
-            if previous.weekday == current.weekday and previous.end > current.start:
-                raise ValueError(f"two intervals overlap on weekday {current.weekday}")
-        return sorted_intervals
+    working_hours: Annotated[list[WorkingInterval], AfterValidator(sort_intervals)]
 
 
 class ClinicRead(ApiModel):

@@ -1,14 +1,18 @@
 """Reads of a clinic and its catalog."""
 
 from collections import defaultdict
+from typing import TypeVar
+from unicodedata import normalize
 from uuid import UUID
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.clinics.models import (
+    CatalogRow,
     Clinic,
     Issuer,
+    PixAccount,
     Professional,
     ProfessionalService,
     Service,
@@ -19,12 +23,26 @@ from prontia.errors import NotFoundError
 from prontia.queries import select_in_scope
 from prontia.scope import Actor
 
+CatalogRowT = TypeVar("CatalogRowT", bound=CatalogRow)
+
 
 async def get_clinic(session: AsyncSession, actor: Actor) -> Clinic:
     clinic = await session.get(Clinic, actor.clinic_id)
     if clinic is None:
         raise NotFoundError(entity="Clinic")
     return clinic
+
+
+async def find_pix_account(session: AsyncSession, actor: Actor) -> PixAccount | None:
+    return (await session.exec(select_in_scope(actor, PixAccount))).one_or_none()
+
+
+async def list_catalog_rows(
+    session: AsyncSession, actor: Actor, table: type[CatalogRowT]
+) -> list[CatalogRowT]:
+    """Return the active rows by name, and then the inactive ones."""
+    rows = await session.exec(select_in_scope(actor, table))
+    return sorted(rows, key=lambda row: (not row.active, normalize("NFD", row.name.casefold())))
 
 
 async def list_issuers(session: AsyncSession, actor: Actor) -> list[IssuerRead]:
@@ -38,8 +56,8 @@ async def list_services(session: AsyncSession, actor: Actor) -> list[ServiceRead
 
 
 async def list_professionals(session: AsyncSession, actor: Actor) -> list[ProfessionalRead]:
-    service_ids = await _group_service_ids(session, actor)
-    working_hours = await _group_working_hours(session, actor)
+    service_ids = await group_service_ids(session, actor)
+    working_hours = await group_working_hours(session, actor)
     statement = (
         select_in_scope(actor, Professional).where(Professional.active).order_by(Professional.name)
     )
@@ -53,7 +71,7 @@ async def list_professionals(session: AsyncSession, actor: Actor) -> list[Profes
     ]
 
 
-async def _group_service_ids(session: AsyncSession, actor: Actor) -> dict[UUID, list[UUID]]:
+async def group_service_ids(session: AsyncSession, actor: Actor) -> dict[UUID, list[UUID]]:
     service_ids = defaultdict(list)
     statement = select_in_scope(actor, ProfessionalService).join(Service).where(Service.active)
     for link in await session.exec(statement.order_by(Service.name)):
@@ -61,7 +79,7 @@ async def _group_service_ids(session: AsyncSession, actor: Actor) -> dict[UUID, 
     return service_ids
 
 
-async def _group_working_hours(
+async def group_working_hours(
     session: AsyncSession, actor: Actor
 ) -> dict[UUID, list[WorkingInterval]]:
     working_hours = defaultdict(list)

@@ -30,6 +30,8 @@ def upgrade() -> None:
         ["clinic_id", "created_at", "id"],
     )
     op.create_index(op.f("ix_audit_event_entity_id"), "audit_event", ["entity_id"])
+    op.create_index(op.f("ix_audit_event_patient_id"), "audit_event", ["patient_id"])
+    op.create_index(op.f("ix_audit_event_user_id"), "audit_event", ["user_id"])
 
     op.execute("""
         CREATE FUNCTION reject_change() RETURNS trigger LANGUAGE plpgsql AS $$
