@@ -18,11 +18,13 @@ class AuditEntity(StrEnum):
     CLOCK_ENTRY = "clock_entry"
     DOCUMENT = "document"
     ISSUER = "issuer"
+    LINK_CODE = "link_code"
     PATIENT = "patient"
     PAYMENT = "payment"
     PIX_ACCOUNT = "pix_account"
     PLAN = "plan"
     PROFESSIONAL = "professional"
+    SCHEDULE_BLOCK = "schedule_block"
     SERVICE = "service"
     TITLE = "title"
 

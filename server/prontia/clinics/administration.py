@@ -27,9 +27,9 @@ from prontia.clinics.schemas import (
     ServiceInput,
     WorkingInterval,
 )
-from prontia.clinics.service import find_pix_account, get_clinic, list_catalog_rows
+from prontia.clinics.service import find_pix_account, get_clinic, list_catalog_rows, list_services
 from prontia.database import acquire_lock
-from prontia.errors import NotFoundError
+from prontia.errors import InvalidInputError
 from prontia.queries import lock_row
 from prontia.scope import Actor
 
@@ -149,7 +149,7 @@ async def save_professional(
     if professional_id is None:
         return await create_professional(session, actor, professional_input, service_ids)
     professional = await lock_row(session, actor, Professional, professional_id)
-    professional.sqlmodel_update(professional_input)
+    professional.sqlmodel_update(dict(professional_input))
     await _replace_working_hours(session, professional, professional_input.working_hours)
     await _replace_services(session, actor, professional, service_ids)
     _record_catalog_event(session, actor, AuditAction.UPDATED, professional)
@@ -177,10 +177,16 @@ async def _replace_working_hours(
 async def _replace_services(
     session: AsyncSession, actor: Actor, professional: Professional, service_ids: set[UUID]
 ) -> None:
-    if service_ids - {service.id for service in await list_catalog_rows(session, actor, Service)}:
-        raise NotFoundError(entity="Service")
-    is_owned = col(ProfessionalService.professional_id) == professional.id
-    await session.exec(delete(ProfessionalService).where(is_owned))
+    """Keep the links to inactive services, so that a reactivated service is offered as before."""
+    active_ids = {service.id for service in await list_services(session, actor)}
+    if not service_ids <= active_ids:
+        raise InvalidInputError("serviceIds", reason="expected the clinic's active services")
+    await session.exec(
+        delete(ProfessionalService).where(
+            col(ProfessionalService.professional_id) == professional.id,
+            col(ProfessionalService.service_id).in_(active_ids),
+        )
+    )
     session.add_all(
         ProfessionalService(
             clinic_id=actor.clinic_id, professional_id=professional.id, service_id=service_id

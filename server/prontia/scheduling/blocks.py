@@ -5,6 +5,8 @@ from uuid import UUID, uuid4
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from prontia.audit.models import AuditAction, AuditEntity
+from prontia.audit.service import record_event
 from prontia.clinics.models import Professional
 from prontia.clock import get_day_end, get_day_start
 from prontia.idempotency import find_repeated_row, hash_request
@@ -59,12 +61,22 @@ async def create_block(
             reason=request.reason,
         )
         session.add(block)
+        _record_block_event(session, scope, AuditAction.CREATED, block)
     affected_appointments = await _list_affected_appointments(session, scope, block)
     return CreatedBlockRead(**block.model_dump(), affected_appointments=affected_appointments)
 
 
 async def delete_block(session: AsyncSession, scope: ClinicScope, block_id: UUID) -> None:
-    await session.delete(await lock_row(session, scope, ScheduleBlock, block_id))
+    block = await lock_row(session, scope, ScheduleBlock, block_id)
+    await session.delete(block)
+    _record_block_event(session, scope, AuditAction.DELETED, block)
+
+
+def _record_block_event(
+    session: AsyncSession, scope: ClinicScope, action: AuditAction, block: ScheduleBlock
+) -> None:
+    details = {"start": block.start.isoformat()}
+    record_event(session, scope, action, AuditEntity.SCHEDULE_BLOCK, block.id, details=details)
 
 
 async def _list_affected_appointments(

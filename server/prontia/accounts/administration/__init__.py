@@ -1,0 +1,1 @@
+"""What a clinic's managers do to the accounts of its members."""
