@@ -1,0 +1,26 @@
+from prontia.i18n import Message
+
+MENU = Message(en="Menu", pt="Menu", es="Menú")
+LANGUAGE = Message(en="Language", pt="Idioma", es="Idioma")
+MY_ACCOUNT = Message(en="My account", pt="Minha conta", es="Mi cuenta")
+OVERVIEW = Message(en="Overview", pt="Visão geral", es="Resumen")
+PEOPLE = Message(en="People", pt="Pessoas", es="Personas")
+ACCOUNTS = Message(en="Accounts", pt="Contas", es="Cuentas")
+PATIENTS = Message(en="Patients", pt="Pacientes", es="Pacientes")
+CLINIC = Message(en="Clinic", pt="Clínica", es="Clínica")
+DETAILS = Message(en="Clinic details", pt="Dados da clínica", es="Datos de la clínica")
+SERVICES = Message(en="Services and prices", pt="Serviços e preços", es="Servicios y precios")
+PROFESSIONALS = Message(en="Professionals", pt="Profissionais", es="Profesionales")
+CLOSURES = Message(en="Closures", pt="Feriados e folgas", es="Cierres y ausencias")
+PIX = Message(en="Pix key", pt="Chave Pix", es="Clave Pix")
+POSTER = Message(en="Reception QR", pt="QR da recepção", es="QR de recepción")
+DOCUMENTS = Message(en="Documents", pt="Documentos", es="Documentos")
+ISSUERS = Message(en="Contract issuers", pt="Emitentes de contratos", es="Emisores de contratos")
+TEMPLATES = Message(
+    en="Document templates", pt="Modelos de documentos", es="Plantillas de documentos"
+)
+ANAMNESIS = Message(en="Anamnesis forms", pt="Fichas de anamnese", es="Fichas de anamnesis")
+DATA = Message(en="Data", pt="Dados", es="Datos")
+IMPORT = Message(en="Import patients", pt="Importar pacientes", es="Importar pacientes")
+EXPORTS = Message(en="Export", pt="Exportar", es="Exportar")
+AUDIT = Message(en="Audit log", pt="Registro de auditoria", es="Registro de auditoría")
