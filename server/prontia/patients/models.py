@@ -15,7 +15,9 @@ _SEARCH_TEXT = (
 class Patient(IdempotentRow, table=True):
     __table_args__ = (
         UniqueConstraint("clinic_id", "tax_id"),
-        Index(None, "clinic_id", "sort_name", "id"),
+        Index(
+            None, "clinic_id", "sort_name", "id", postgresql_include=["search_text", "archived_at"]
+        ),
         Index(None, "clinic_id", "created_at"),
         Index(
             None,

@@ -1,10 +1,13 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {AppointmentRead} from '../../api/generated/api.schemas';
 import Pill from '../Pill';
-import {APPOINTMENT_TONES, getDisplayStatus} from './appointmentStatus';
+import {
+  APPOINTMENT_TONES,
+  getDisplayStatus,
+  type StatusFields,
+} from './appointmentStatus';
 
-const AppointmentStatusPill: FC<{appointment: AppointmentRead}> = ({
+const AppointmentStatusPill: FC<{appointment: StatusFields}> = ({
   appointment,
 }) => {
   const {t} = useTranslation();

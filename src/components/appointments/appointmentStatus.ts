@@ -13,9 +13,11 @@ export const APPOINTMENT_TONES: Record<AppointmentStatus, Tone> = {
   no_show: 'error',
 };
 
+export type StatusFields = Pick<AppointmentRead, 'status' | 'confirmedAt'>;
+
 /** Confirmation is not a status on the server, but users read it as one. */
 export const getDisplayStatus = ({
   status,
   confirmedAt,
-}: AppointmentRead): AppointmentStatus | 'confirmed' =>
+}: StatusFields): AppointmentStatus | 'confirmed' =>
   status === 'scheduled' && confirmedAt ? 'confirmed' : status;

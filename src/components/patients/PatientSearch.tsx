@@ -70,7 +70,11 @@ const PatientSearch: FC<Props> = ({onSelect, onRegister}) => {
               </SheetRows>
               {(items.length === 0 || nextCursor !== null) && (
                 <AppText color="secondaryText" isCentered>
-                  {t(nextCursor ? 'patients.moreMatches' : 'patients.noMatch')}
+                  {t(
+                    nextCursor
+                      ? 'patients.moreMatches'
+                      : 'patients.empty.search.title',
+                  )}
                 </AppText>
               )}
             </>

@@ -20,10 +20,53 @@ export const patients = {
     pt: 'Paciente cadastrado',
     es: 'Paciente registrado',
   },
-  noMatch: {
-    en: 'No patient found',
-    pt: 'Nenhum paciente encontrado',
-    es: 'No se encontró ningún paciente',
+  edit: {en: 'Edit patient', pt: 'Editar cadastro', es: 'Editar paciente'},
+  saved: {
+    en: 'Changes saved',
+    pt: 'Alterações salvas',
+    es: 'Cambios guardados',
+  },
+  tab: {
+    active: {en: 'Active', pt: 'Ativos', es: 'Activos'},
+    archived: {en: 'Archived', pt: 'Arquivados', es: 'Archivados'},
+  },
+  empty: {
+    active: {
+      title: {
+        en: 'No patients yet',
+        pt: 'Nenhum paciente ainda',
+        es: 'Aún no hay pacientes',
+      },
+      message: {
+        en: 'Register the first one, or ask a manager to import your spreadsheet.',
+        pt: 'Cadastre o primeiro ou peça a um gerente para importar a sua planilha.',
+        es: 'Registra el primero o pide a un gerente que importe tu hoja de cálculo.',
+      },
+    },
+    archived: {
+      title: {
+        en: 'No archived patients',
+        pt: 'Nenhum paciente arquivado',
+        es: 'No hay pacientes archivados',
+      },
+      message: {
+        en: 'Patients you archive stay here, with their whole record.',
+        pt: 'Os pacientes arquivados ficam aqui, com o prontuário completo.',
+        es: 'Los pacientes que archives quedan aquí, con toda su historia clínica.',
+      },
+    },
+    search: {
+      title: {
+        en: 'No patient found',
+        pt: 'Nenhum paciente encontrado',
+        es: 'Sin resultados',
+      },
+      message: {
+        en: 'Check the spelling, or try part of the phone or CPF.',
+        pt: 'Confira a grafia ou tente parte do telefone ou do CPF.',
+        es: 'Revisa el nombre o prueba con parte del teléfono o del CPF.',
+      },
+    },
   },
   moreMatches: {
     en: 'Keep typing to find other patients.',

@@ -1,3 +1,4 @@
 export type AnamnesisRoutes = {
   Anamnesis: {responseId: string};
+  MyAnamneses: undefined;
 };

@@ -53,7 +53,10 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_patient_clinic_id_created_at"), "patient", ["clinic_id", "created_at"])
     op.create_index(
-        op.f("ix_patient_clinic_id_sort_name_id"), "patient", ["clinic_id", "sort_name", "id"]
+        op.f("ix_patient_clinic_id_sort_name_id"),
+        "patient",
+        ["clinic_id", "sort_name", "id"],
+        postgresql_include=["search_text", "archived_at"],
     )
     op.create_index(
         op.f("ix_patient_search_text"),
