@@ -20,7 +20,7 @@ interface Props {
   document: DocumentRead;
   /** Defaults to the document's title. */
   title?: string;
-  /** Precedes the date under the title. */
+  /** Follows the date under the title. */
   detail: string;
   /** Replaces the status pill. */
   status?: ReactNode;
@@ -55,7 +55,7 @@ const DocumentCard: FC<Props> = ({
         <Column fills gap="xs">
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="secondaryText">
-            {joinDetails(detail, date)}
+            {joinDetails(date, detail)}
           </AppText>
           {status ?? <DocumentStatusPill document={document} />}
         </Column>
