@@ -127,6 +127,24 @@ test('a drag to the edge scrolls the grid', async ({
   await expect(phone.getText('23:00').first()).toBeInViewport();
 });
 
+test('a cancellation elsewhere ends the drag of that appointment', async ({
+  clinic,
+  patient,
+  staff,
+  phone,
+}) => {
+  const {id} = await clinic.bookAppointment(
+    patient,
+    getClinicInstant(0, '11:00'),
+  );
+  await openAgenda(phone, staff);
+  await startCardDrag(phone, getAgendaCard(phone, 'Ana Ribeiro'));
+
+  await staff.api.post(`/appointments/${id}/cancel`);
+
+  await expect(phone.getText('Ana Ribeiro')).toHaveCount(0);
+});
+
 test("a professional's week receives their new bookings live", async ({
   clinic,
   patient,

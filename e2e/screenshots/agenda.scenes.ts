@@ -22,7 +22,7 @@ demoTest('today and the agenda', async ({phone}) => {
   await phone.logIn(getDemoCredentials('marina.souza'));
   await captureScene(phone, 'today');
   await phone.getButton('Whole clinic').click();
-  await phone.getButton('Pending signatures').scrollIntoViewIfNeeded();
+  await phone.getButton('Returns and waiting list').scrollIntoViewIfNeeded();
   await captureScene(phone, 'today-follow-up');
   await phone.getTab('Agenda').click();
   await captureScene(phone, 'agenda-day');
@@ -49,6 +49,21 @@ test('an empty day', async ({staff, phone}) => {
   await phone.getTab('Today').click();
   await phone.setAirplaneMode(true);
   await captureScene(phone, 'today-offline');
+});
+
+test('a clinic without professionals', async ({
+  backend,
+  clinic,
+  staff,
+  phone,
+}) => {
+  await backend.runSql(
+    'UPDATE professional SET active = false WHERE clinic_id = $1',
+    clinic.id,
+  );
+  await phone.logIn(staff);
+  await phone.getTab('Agenda').click();
+  await captureScene(phone, 'agenda-no-professionals');
 });
 
 test('a day without a response', async ({staff, phone}) => {

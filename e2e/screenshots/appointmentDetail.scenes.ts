@@ -55,7 +55,7 @@ test('the appointment form', async ({clinic, staff, phone}) => {
   await captureScene(phone, 'appointment-form-walk-in');
 });
 
-test('conflicting notes', async ({clinic, patient, staff, phone}) => {
+test('changes by a colleague', async ({clinic, patient, staff, phone}) => {
   const {id} = await clinic.bookAppointment(
     patient,
     getClinicInstant(2, '14:00'),
@@ -72,6 +72,10 @@ test('conflicting notes', async ({clinic, patient, staff, phone}) => {
   });
   await expect(phone.getButton('Keep both')).toBeVisible();
   await captureScene(phone, 'appointment-notes-conflict');
+  await staff.api.post(`/appointments/${id}/cancel`, {reason: 'Travelling'});
+  await phone.getTab('Details').click();
+  await expect(phone.getText('Travelling')).toBeVisible();
+  await captureScene(phone, 'appointment-cancelled');
 });
 
 test('an appointment without a response', async ({

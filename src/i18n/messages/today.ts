@@ -4,14 +4,6 @@ export const today = {
     waiting: {en: 'Waiting', pt: 'Aguardando', es: 'En espera'},
     averageWait: {en: 'Average wait', pt: 'Espera média', es: 'Espera media'},
   },
-  shortcuts: {
-    timeClock: {en: 'Time clock', pt: 'Ponto', es: 'Control horario'},
-    receptionQr: {
-      en: 'Reception QR',
-      pt: 'QR da recepção',
-      es: 'QR de recepción',
-    },
-  },
   myDay: {en: 'My day', pt: 'Meu dia', es: 'Mi día'},
   wholeClinic: {
     en: 'Whole clinic',

@@ -25,12 +25,12 @@ const TodayShortcuts: FC = () => {
       shortcuts={[
         {
           icon: 'clock-check-outline',
-          label: t('today.shortcuts.timeClock'),
+          label: t('timeclock.title'),
           onPress: () => navigation.navigate('TimeClock'),
         },
         {
           icon: 'qrcode',
-          label: t('today.shortcuts.receptionQr'),
+          label: t('checkin.reception.title'),
           onPress: () => navigation.navigate('ReceptionQr'),
         },
         role === 'manager' ? reportsShortcut : walkInShortcut,

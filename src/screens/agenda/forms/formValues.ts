@@ -44,7 +44,7 @@ export const listOfferedServices = (
   return services.filter(({id}) => professional?.serviceIds.includes(id));
 };
 
-export interface Offering {
+interface Offering {
   professionalId: string;
   serviceId: string;
   durationMinutes: number;

@@ -21,7 +21,7 @@ export interface DragState {
   translation: Point;
 }
 
-export interface DropTarget {
+interface DropTarget {
   columnIndex: number;
   minute: number;
   hasMoved: boolean;
