@@ -231,7 +231,7 @@ test("a completed item appears in its tooth's history", async ({
 
   await phone.getButton('Plan options').click();
   await phone.getButton('Open patient record').click();
-  await phone.getOption('Plans').click();
+  await phone.getOption('Treatment').click();
   await phone.getButton('Upper right').click();
   await phone.getButton(/^Tooth 16/).click();
 

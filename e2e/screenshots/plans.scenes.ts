@@ -46,7 +46,7 @@ demoTest('active plans and the record', async ({phone}) => {
   await phone.getButton('Plan options').click();
   await captureScene(phone, 'plan-menu');
   await phone.getButton('Open patient record').click();
-  await phone.getOption('Plans').click();
+  await phone.getOption('Treatment').click();
   await phone.getButton('Lower left').click();
   await phone.getButton(/^Tooth 36/).scrollIntoViewIfNeeded();
   await captureScene(phone, 'plans-record');

@@ -36,8 +36,6 @@ def draw_panoramic_xray() -> bytes:
     image = Image.new("L", (WIDTH, HEIGHT), 14)
     draw = ImageDraw.Draw(image)
     draw.ellipse((20, -80, WIDTH - 20, 720), 78)
-    draw.ellipse((230, 20, 520, 190), 30)
-    draw.ellipse((680, 20, 970, 190), 30)
     image = image.filter(ImageFilter.BoxBlur(24))
     draw = ImageDraw.Draw(image)
     for _index, left, right in _list_tooth_spans(XRAY_TOOTH_WIDTHS):
