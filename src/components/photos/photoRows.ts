@@ -1,6 +1,6 @@
 export const COLUMN_COUNT = 3;
 
-export interface PhotoRow<Photo> {
+interface PhotoRow<Photo> {
   id: string;
   sectionTitle: string;
   photos: Photo[];
