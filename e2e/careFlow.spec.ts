@@ -40,6 +40,28 @@ test('a card held at the edge scrolls the board to the last stage', async ({
   await expect(phone.sheet).toContainText('Ana Ribeiro');
 });
 
+test("another user's change ends the drag of a long-pressed card", async ({
+  clinic,
+  patient,
+  staff,
+  phone,
+}) => {
+  const {id} = await clinic.bookAppointment(patient, START);
+  await phone.logIn(staff);
+  await openBoard(phone);
+  await getCard(phone, 'Scheduled').hover();
+  await phone.page.mouse.down();
+  await expect(phone.getText('Ana Ribeiro')).toHaveCount(2);
+
+  await staff.api.post(`/appointments/${id}/status`, {
+    status: 'checked_in',
+    expectedStatus: 'scheduled',
+  });
+
+  await expect(getCard(phone, 'Checked in')).toBeVisible();
+  await expect(phone.getText('Ana Ribeiro')).toHaveCount(1);
+});
+
 test('a rejected drop returns the card and says why', async ({
   clinic,
   patient,

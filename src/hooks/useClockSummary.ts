@@ -2,13 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {useGetClockStatus} from '../api/generated/timeclock';
 import {useFormatter} from './useFormatter';
 import {useToday} from './useNow';
+import {useRefetchOnFocus} from './useRefetchOnFocus';
 
 /** The staff member's time clock state in a few words, or undefined until it has loaded. */
 export const useClockSummary = (): string | undefined => {
   const {t} = useTranslation();
   const {formatTime, getClinicDate} = useFormatter();
   const today = useToday();
-  const status = useGetClockStatus().data;
+  const {data: status, refetch} = useGetClockStatus();
+  useRefetchOnFocus(refetch);
   if (!status) {
     return undefined;
   }

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {CARE_STAGES} from '../../components/appointments/careStages';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
 import Skeleton from '../../components/feedback/Skeleton';
 import Column from '../../components/layout/Column';
 import Row from '../../components/layout/Row';
-import {sizes} from '../../theme/tokens';
+import {sizes, spacing} from '../../theme/tokens';
 import {computeBoardLayout} from './boardLayout';
 
 const ROW_COUNT = 4;
@@ -22,11 +22,11 @@ const BoardSkeleton: FC = () => {
         ))}
       </Row>
       {Array.from({length: ROW_COUNT}, (_, index) => (
-        <Row key={index} gap="md">
+        <Row key={index} gap="lg" style={styles.cards}>
           <Column style={{width: columnWidth}}>
             <CardSkeleton contentHeight={20} />
           </Column>
-          <Column fills>
+          <Column style={{width: columnWidth}}>
             <CardSkeleton contentHeight={20} />
           </Column>
         </Row>
@@ -34,5 +34,9 @@ const BoardSkeleton: FC = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  cards: {overflow: 'hidden', marginRight: -spacing.lg},
+});
 
 export default BoardSkeleton;

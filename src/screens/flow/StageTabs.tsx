@@ -1,4 +1,4 @@
-import {type FC, useState} from 'react';
+import {type FC, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAnimatedReaction} from 'react-native-reanimated';
@@ -29,6 +29,17 @@ const StageTabs: FC<Props> = ({
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const [selectedIndex, setSelectedIndex] = useState(0);
+
+  // A new window width moves the columns, so the selected one is aligned again.
+  const alignSelectedColumn = useEffectEvent((columnOffsets: number[]) =>
+    scrollRef.current?.scrollTo({
+      x: columnOffsets[selectedIndex],
+      animated: false,
+    }),
+  );
+  useEffect(() => {
+    alignSelectedColumn(layout.columnOffsets);
+  }, [layout]);
 
   useAnimatedReaction(
     () => getVisibleColumnIndex(layout, scrollOffset.get()),

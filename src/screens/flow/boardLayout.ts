@@ -2,7 +2,7 @@ import {CARE_STAGES} from '../../components/appointments/careStages';
 import {spacing} from '../../theme/tokens';
 
 export const BOARD_PADDING = spacing.lg;
-export const COLUMN_GAP = spacing.md;
+export const COLUMN_GAP = spacing.lg;
 export const COLUMN_PADDING = spacing.md;
 // Leaves a part of the next column in view, as a drop target.
 const COLUMN_WIDTH_RATIO = 0.68;

@@ -8,4 +8,9 @@ export const describeAppointment = (
   {start, service, professionalName}: AppointmentRead,
   {formatTime}: Formatter,
 ): string =>
-  joinDetails(formatTime(start), service, getShortName(professionalName));
+  joinDetails(
+    formatTime(start),
+    service,
+    // Keeps a title on the same line as its name.
+    getShortName(professionalName).replace(' ', '\u00a0'),
+  );

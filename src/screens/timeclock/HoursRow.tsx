@@ -36,8 +36,10 @@ const HoursRow: FC<Props> = ({
     <Touchable onPress={() => onPress()} style={styles.row}>
       {leading}
       <Column fills>
-        <Row isJustified wraps gap="xs">
-          <AppText variant="bodyStrong">{title}</AppText>
+        <Row>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
           <AppText variant="bodyStrong" isTabular>
             {formatDuration(workedMinutes)}
           </AppText>
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingLeft: spacing.lg,
   },
+  title: {flex: 1},
   pills: {marginTop: spacing.sm},
 });
 

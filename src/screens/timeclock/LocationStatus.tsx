@@ -1,10 +1,9 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClockAreaRead} from '../../api/generated/api.schemas';
-import LocationFailureNotice from '../../components/feedback/LocationFailureNotice';
 import Notice from '../../components/feedback/Notice';
+import type {Position} from '../../device/location';
 import {computeDistanceM} from './distance';
-import type {LiveLocation} from './useLiveLocation';
 import {useUnitFormatter} from './useUnitFormatter';
 
 const APPEARANCES = {
@@ -15,17 +14,15 @@ const APPEARANCES = {
 
 interface Props {
   area: ClockAreaRead;
-  liveLocation: LiveLocation;
+  /** Undefined while it is being determined. */
+  position: Position | undefined;
 }
 
-/** The live distance and accuracy, or why there is no position. */
-const LocationStatus: FC<Props> = ({
-  area,
-  liveLocation: {result, refreshLocation},
-}) => {
+/** The live distance and accuracy. */
+const LocationStatus: FC<Props> = ({area, position}) => {
   const {t} = useTranslation();
   const {formatDistance} = useUnitFormatter();
-  if (!result) {
+  if (!position) {
     return (
       <Notice
         tone="neutral"
@@ -35,16 +32,8 @@ const LocationStatus: FC<Props> = ({
       />
     );
   }
-  if (result.failure) {
-    return (
-      <LocationFailureNotice
-        failure={result.failure}
-        onRetry={refreshLocation}
-      />
-    );
-  }
-  const {accuracyM} = result.position;
-  const distanceM = computeDistanceM(result.position, area);
+  const {accuracyM} = position;
+  const distanceM = computeDistanceM(position, area);
   const stateInsideRadius =
     accuracyM > area.maxAccuracyM ? 'inaccurate' : 'inside';
   const state = distanceM > area.radiusM ? 'outside' : stateInsideRadius;

@@ -5,6 +5,7 @@ import {useGetClockStatus} from '../../api/generated/timeclock';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
 import ClinicTimeNotice from '../../components/feedback/ClinicTimeNotice';
 import ListSkeleton from '../../components/feedback/ListSkeleton';
+import LocationFailureNotice from '../../components/feedback/LocationFailureNotice';
 import Notice from '../../components/feedback/Notice';
 import QueryView from '../../components/feedback/QueryView';
 import IconButton from '../../components/IconButton';
@@ -33,7 +34,7 @@ const TimeClockScreen: FC<ScreenProps<'TimeClock'>> = ({navigation}) => {
   const {formatDateTime} = useFormatter();
   const today = useToday();
   const query = useGetClockStatus();
-  const liveLocation = useLiveLocation();
+  const {result: location, refreshLocation} = useLiveLocation();
 
   const timesheetButton = (
     <IconButton
@@ -50,10 +51,7 @@ const TimeClockScreen: FC<ScreenProps<'TimeClock'>> = ({navigation}) => {
       dataUpdatedAt={query.dataUpdatedAt}
       footer={
         query.data && (
-          <ClockButton
-            status={query.data}
-            refreshLocation={liveLocation.refreshLocation}
-          />
+          <ClockButton status={query.data} refreshLocation={refreshLocation} />
         )
       }>
       <QueryView
@@ -76,12 +74,25 @@ const TimeClockScreen: FC<ScreenProps<'TimeClock'>> = ({navigation}) => {
                 message={t('timeclock.overdue.message')}
               />
             ) : null}
+            {location?.failure && (
+              <Card>
+                <LocationFailureNotice
+                  failure={location.failure}
+                  onRetry={refreshLocation}
+                />
+              </Card>
+            )}
             <Card>
               <Column gap="lg" style={styles.summary}>
                 <ClockStatePill status={status} />
                 <WorkedTimeRing status={status} />
               </Column>
-              <LocationStatus area={status.area} liveLocation={liveLocation} />
+              {!location?.failure && (
+                <LocationStatus
+                  area={status.area}
+                  position={location?.position}
+                />
+              )}
             </Card>
             <ClinicTimeNotice />
             <SectionHeader title={t('common.today')} />

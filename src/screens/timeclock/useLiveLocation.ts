@@ -5,7 +5,7 @@ import {useDevice} from '../../context/DeviceContext';
 import type {LocationResult} from '../../device/location';
 import {useRequestPosition} from '../../hooks/useRequestPosition';
 
-export interface LiveLocation {
+interface LiveLocation {
   /** Undefined until the first result. */
   result: LocationResult | undefined;
   /** Asks for the permission if necessary, and for a fresh position. */
