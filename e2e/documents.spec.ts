@@ -45,7 +45,7 @@ test('staff issue a contract, signed for the clinic', async ({
   ]);
 });
 
-test('the preview names a missing value and disables release', async ({
+test('a missing CPF is named and blocks release until it is added', async ({
   staff,
   patient,
   phone,
@@ -57,6 +57,10 @@ test('the preview names a missing value and disables release', async ({
 
   await expect(phone.getText("Missing: patient's CPF")).toBeVisible();
   await expect(phone.getButton('Release only')).toBeDisabled();
+  await phone.getButton('Add the CPF').click();
+  await phone.getField('CPF').fill('52998224725');
+  await phone.getButton('Save').click();
+  await expect(phone.getButton('Release only')).toBeEnabled();
 });
 
 test('an unsent evaluation survives a restart', async ({

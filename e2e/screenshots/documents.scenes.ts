@@ -161,3 +161,16 @@ demoTest('clinical notes', async ({phone}) => {
   await phone.getField('What was done').fill('Eletrocardiograma de repouso.');
   await captureScene(phone, 'note-procedure-offline');
 });
+
+demoTest("the record's document lists", async ({phone}) => {
+  await phone.logIn(getDemoCredentials('marina.souza'));
+  await phone.getTab('Patients').click();
+  await phone.page.getByRole('searchbox').fill('95555-0140');
+  await phone.getButton('Ana Ribeiro').click();
+  await phone.getOption('Evaluations').click();
+  await captureScene(phone, 'document-list-evaluations');
+  await phone.getOption('Documents').click();
+  await captureScene(phone, 'document-list');
+  await phone.getButton('Add a document').click();
+  await captureScene(phone, 'document-list-add');
+});

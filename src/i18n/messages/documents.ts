@@ -353,11 +353,7 @@ export const documents = {
       pt: 'O documento poderá ser assinado e liberado depois desse preenchimento.',
       es: 'El documento se podrá firmar y entregar cuando se complete.',
     },
-    openRecord: {
-      en: 'Open patient record',
-      pt: 'Abrir prontuário',
-      es: 'Abrir historia clínica',
-    },
+    addCpf: {en: 'Add the CPF', pt: 'Informar o CPF', es: 'Añadir el CPF'},
   },
   release: {
     action: {

@@ -25,8 +25,8 @@ const MissingValuesNotice: FC<{document: DocumentRead}> = ({
         <Button
           variant="tonal"
           icon="account-edit-outline"
-          label={t('documents.missing.openRecord')}
-          onPress={() => navigation.navigate('PatientRecord', {patientId})}
+          label={t('documents.missing.addCpf')}
+          onPress={() => navigation.navigate('EditPatient', {patientId})}
         />
       )}
     </Card>
