@@ -42,6 +42,9 @@ const submitForm = async (
   await clickButton(page, buttonName);
 };
 
+const countPrintedPages = async (page: Page) =>
+  (await page.pdf({format: 'A4'})).toString().match(/\/Type \/Page\b/g)?.length;
+
 test('a new clinic is set up, and an imported patient books with their letter', async ({
   backend,
   desktop,
@@ -95,8 +98,10 @@ test('a new clinic is set up, and an imported patient books with their letter', 
     await clickButton(desktop, 'Import the new patients');
     await clickLink(desktop, 'Login letters');
     await desktop.getByLabel('Select everyone').check();
+    await desktop.getByLabel('Also send by e-mail').check();
     await clickButton(desktop, 'Create logins and letters');
     await expect(desktop.getByRole('article')).toHaveCount(2);
+    expect(await countPrintedPages(desktop)).toBe(2);
   });
 
   await test.step('the patient books in the app', async () => {
@@ -118,6 +123,15 @@ test('a new clinic is set up, and an imported patient books with their letter', 
     await phone.getButton(/at \d\d:00/).click();
     await expect(phone.getHeading("You're booked")).toBeVisible();
   });
+});
+
+test('the reception poster prints on one page', async ({manager, desktop}) => {
+  await submitConsoleLogin(desktop, manager);
+
+  await clickLink(desktop, 'Reception QR');
+
+  await expect(desktop.getByRole('img', {name: 'Reception QR'})).toBeVisible();
+  expect(await countPrintedPages(desktop)).toBe(1);
 });
 
 test('a manager blocks a login from a phone, after a confirmation', async ({

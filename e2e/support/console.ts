@@ -10,10 +10,10 @@ export const PATIENT_SPREADSHEET = {
   buffer: Buffer.from(
     [
       'Pacientes ativos',
-      'Nome;Data de nascimento;Celular;CPF;Convênio',
-      'João da Conceição;31/12/1990;(11) 95555-0142;1234567890;Particular',
-      'Lúcia Prado;05/03/1984;(11) 95555-0143;;Particular',
-      'Rui Teixeira;31/02/1975;(11) 95555-0144;;Particular',
+      'Nome;Data de nascimento;Celular;CPF;E-mail;Convênio',
+      'João da Conceição;31/12/1990;(11) 95555-0142;1234567890;;Particular',
+      'Lúcia Prado;05/03/1984;(11) 95555-0143;;lucia@example.com;Particular',
+      'Rui Teixeira;31/02/1975;(11) 95555-0144;;;Particular',
     ].join('\r\n'),
     'latin1',
   ),

@@ -1,8 +1,10 @@
 import secrets
-from functools import partial
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import text
 
+from prontia.accounts.administration.memberships import set_membership_active
 from prontia.accounts.models import Membership, User
 from prontia.audit.models import AuditEvent
 from tests.support.clock import NOW
@@ -11,11 +13,14 @@ from tests.support.console import (
     get_field_errors,
     list_printed_secrets,
     list_row_titles,
-    open_console,
     open_next_page,
 )
-from tests.support.responses import get_error, send_concurrently
+from tests.support.responses import get_error
+from tests.support.server import wait_until
 
+BLOCKED_QUERIES = text(
+    "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 ACCOUNT_CHANGES = [
     ("", {"name": "Changed", "email": "changed@example.com"}),
     ("/password", {}),
@@ -164,18 +169,21 @@ def test_last_unblocked_manager_cannot_be_removed(database, clinic, console, man
     assert console.open_page("accounts").status_code == 200
 
 
-def test_managers_who_remove_each_other_leave_one(database, clinic, console, manager):
-    other_manager = clinic.create_member("manager")
-    other_console = open_console(other_manager)
+def test_removal_waits_for_an_uncommitted_removal_of_the_other_manager(
+    client, database, clinic, console, manager
+):
+    other_id = clinic.create_member("manager").membership_id
+    transaction = client.app_state["session_factory"].begin()
 
-    send_concurrently(
-        [
-            partial(console.submit_form, f"memberships/{other_manager.membership_id}/active"),
-            partial(other_console.submit_form, f"memberships/{manager.membership_id}/active"),
-        ]
-    )
+    with (
+        ThreadPoolExecutor() as executor,
+        client.portal.wrap_async_context_manager(transaction) as session,
+    ):
+        client.portal.call(set_membership_active, session, clinic.actor, other_id, False)
+        future = executor.submit(console.submit_form, f"memberships/{manager.membership_id}/active")
+        wait_until(lambda: future.done() or database.execute_statement(BLOCKED_QUERIES).first())
 
-    assert len(database.list_rows(Membership, clinic_id=clinic.id, active=True)) == 1
+    assert future.result().status_code == 409
 
 
 @pytest.mark.parametrize(

@@ -7,9 +7,7 @@ DESCRIPTION = Message(
 )
 ADD_STAFF = Message(en="Staff login", pt="Login da equipe", es="Usuario del equipo")
 ADD_PATIENT = Message(en="Patient login", pt="Login de paciente", es="Usuario de paciente")
-SEARCH = Message(
-    en="Search by name or login", pt="Buscar por nome ou login", es="Buscar por nombre o usuario"
-)
+SEARCH = Message(en="Name or login", pt="Nome ou login", es="Nombre o usuario")
 ALL = Message(en="All", pt="Todas", es="Todas")
 BLOCKED = Message(en="Blocked", pt="Bloqueada", es="Bloqueada")
 PASSWORD_EXPIRED = Message(en="Password expired", pt="Senha expirada", es="Contraseña vencida")

@@ -6,9 +6,9 @@ DESCRIPTION = Message(
     es="Quién vio o cambió qué, y cuándo. Los registros no se pueden editar ni borrar.",
 )
 SEARCH = Message(
-    en="Patient or staff member",
-    pt="Paciente ou pessoa da equipe",
-    es="Paciente o persona del equipo",
+    en="Person's name",
+    pt="Nome da pessoa",
+    es="Nombre de la persona",
 )
 ENTITY = Message(en="Subject", pt="Assunto", es="Asunto")
 ACTION = Message(en="Action", pt="Ação", es="Acción")
@@ -38,7 +38,7 @@ ENTITIES = {
 
 # Nouns in Portuguese and Spanish, where a participle would have to agree with each entity.
 ACTIONS = {
-    "viewed": Message(en="Viewed", pt="Visualização", es="Consulta"),
+    "viewed": Message(en="Viewed", pt="Visualização", es="Visualización"),
     "created": Message(en="Created", pt="Criação", es="Creación"),
     "updated": Message(en="Changed", pt="Alteração", es="Modificación"),
     "deleted": Message(en="Deleted", pt="Exclusão", es="Eliminación"),

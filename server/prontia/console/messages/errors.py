@@ -191,8 +191,8 @@ BY_CODE = {
         es="Falta el nombre o no es válido.",
     ),
     "import_invalid_date": Message(
-        en="Write the date of birth as DD/MM/YYYY.",
-        pt="Escreva a data de nascimento como DD/MM/AAAA.",
-        es="Escribe la fecha de nacimiento como DD/MM/AAAA.",
+        en="The date of birth isn't a valid DD/MM/YYYY date.",
+        pt="A data de nascimento não é válida. Use DD/MM/AAAA.",
+        es="La fecha de nacimiento no es válida. Usa DD/MM/AAAA.",
     ),
 }

@@ -51,6 +51,10 @@ a.row:is(:hover, :active) :is(strong, .row > .icon) {
   align-items: center;
   gap: 4px 8px;
   min-width: 0;
+
+  @media (width < 600px) {
+    width: 100%;
+  }
 }
 
 .tile, .avatar, .pill, .banner {

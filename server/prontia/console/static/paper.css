@@ -96,7 +96,7 @@
     background: none;
   }
 
-  .top-bar, .navigation, .toast, .content > :not(.paper) {
+  .top-bar, .navigation, .toast, .content:has(.paper) > :not(.paper) {
     display: none;
   }
 
@@ -111,7 +111,7 @@
     box-shadow: none;
   }
 
-  .paper + .paper {
+  .paper ~ .paper {
     break-before: page;
   }
 }

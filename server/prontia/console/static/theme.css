@@ -111,6 +111,12 @@ code {
   user-select: all;
 }
 
+/* A caption wraps between its items before it wraps inside one. */
+small span {
+  display: inline-block;
+  overflow-wrap: anywhere;
+}
+
 ul {
   list-style: none;
 }

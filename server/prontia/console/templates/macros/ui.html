@@ -103,10 +103,9 @@
   </section>
 {% endmacro %}
 
-{% macro patient_details(patient) -%}
-  {{ [
-    patient.birth_date and patient.birth_date | date,
-    patient.phone and patient.phone | phone,
-    patient.email,
-  ] | select | join(" · ") }}
-{%- endmacro %}
+{% macro patient_details(patient) %}
+  {% set birth_date = patient.birth_date and patient.birth_date | date %}
+  {% for text in [birth_date, patient.phone and patient.phone | phone, patient.email] if text %}
+    <span>{{ text }}{{ " ·" if not loop.last }}</span>
+  {% endfor %}
+{% endmacro %}
