@@ -26,9 +26,6 @@ demoTest('today and the agenda', async ({phone}) => {
   await captureScene(phone, 'today-follow-up');
   await phone.getTab('Agenda').click();
   await captureScene(phone, 'agenda-day');
-  await phone.getButton(/\d waiting/).click();
-  await captureScene(phone, 'agenda-queue');
-  await phone.getButton('Close').click();
   await phone.getButton('Filter agenda').click();
   await captureScene(phone, 'agenda-filter');
   await phone.getOption('Everyone').click();
@@ -36,6 +33,20 @@ demoTest('today and the agenda', async ({phone}) => {
   await captureScene(phone, 'agenda-week');
   await phone.setAirplaneMode(true);
   await captureScene(phone, 'agenda-offline');
+});
+
+test('the queue', async ({clinic, patient, otherPatient, staff, phone}) => {
+  for (const [index, {patientId}] of [patient, otherPatient].entries()) {
+    await staff.api.post('/appointments', {
+      patientId,
+      professionalId: clinic.professionalIds[index],
+      serviceId: clinic.serviceIds[index],
+      isWalkIn: true,
+    });
+  }
+  await openAgenda(phone, staff);
+  await phone.getButton('2 waiting').click();
+  await captureScene(phone, 'agenda-queue');
 });
 
 test('an empty day', async ({staff, phone}) => {
