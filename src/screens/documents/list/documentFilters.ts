@@ -1,5 +1,5 @@
 import type {DocumentRead} from '../../../api/generated/api.schemas';
-import {normalizeText} from '../normalizeText';
+import {normalizeText} from '../../../utils/text';
 
 export const DOCUMENT_TABS = [
   'procedure',

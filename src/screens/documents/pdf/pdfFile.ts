@@ -3,7 +3,7 @@ import {downloadFile} from '../../../api/downloadFile';
 import {isConnectionError} from '../../../api/errors';
 import type {FileStore} from '../../../device/files';
 import type {RouteParams} from '../../../types/navigation';
-import {normalizeText} from '../normalizeText';
+import {normalizeText} from '../../../utils/text';
 
 const MAX_TITLE_LENGTH = 60;
 
