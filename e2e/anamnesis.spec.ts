@@ -69,7 +69,7 @@ test('a half-filled form survives an expired session', async ({
   await expect(phone.getField('Allergic to what?')).toHaveValue('penicillin');
   await phone.getButton('Save draft').click();
   await expect(phone.toast).toContainText('Draft saved');
-  expect((await patient.api.get(`/anamnesis/${responseId}`)).answers).toEqual({
+  expect((await staff.api.get(`/anamnesis/${responseId}`)).answers).toEqual({
     reason: 'Toothache',
     allergy: true,
     allergy_details: 'penicillin',
