@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   details: {flex: 1},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 132},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 148},
 });
 
 export default StatusRow;

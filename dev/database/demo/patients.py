@@ -4,6 +4,7 @@ from faker import Faker
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.database.demo.context import DemoClinic
+from prontia.patient_import.text import build_comparison_key
 from prontia.patients.models import Patient
 from prontia.tax_ids import normalize_cpf
 
@@ -38,7 +39,7 @@ async def load_patients(session: AsyncSession, demo: DemoClinic) -> None:
             name=name,
             birth_date=faker.date_of_birth(minimum_age=19, maximum_age=70),
             phone=f"1195555{index + 140:04}",
-            email=f"{faker.user_name()}@example.com",
+            email=build_comparison_key(name).replace(" ", ".") + "@example.com",
             tax_id=normalize_cpf(faker.unique.cpf()),
         )
     session.add_all(demo.patients_by_name.values())

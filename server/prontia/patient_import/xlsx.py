@@ -22,6 +22,7 @@ _ROW_TAG = f"{{{SHEET_MAIN_NS}}}row"
 _VALUE_TAG = f"{{{SHEET_MAIN_NS}}}v"
 _TEXT_TAG = f"{{{SHEET_MAIN_NS}}}t"
 _SHARED_STRING_TAG = f"{{{SHEET_MAIN_NS}}}si"
+_ESCAPED_CARRIAGE_RETURN = "_x000D_"
 
 
 @contextmanager
@@ -92,4 +93,5 @@ class XlsxReader:
 
 
 def _join_text_runs(element: Element) -> str:
-    return "".join([run.text or "" for run in element.iter(_TEXT_TAG)])
+    text = "".join([run.text or "" for run in element.iter(_TEXT_TAG)])
+    return text.replace(_ESCAPED_CARRIAGE_RETURN, "\r")

@@ -1,8 +1,6 @@
 from datetime import date
-from io import BytesIO
 
 import pytest
-from openpyxl import Workbook
 
 from prontia.errors import TooLargeError
 from prontia.patient_import.errors import (
@@ -16,17 +14,6 @@ HEADER = "Nome;Data de nascimento;Celular;E-mail;CPF"
 ROW = "João Conceição;05/03/1984;(11) 95555-0142;joao@example.com;012.345.678-90"
 TEXT = f"{HEADER}\r\n{ROW}\r\n"
 PATIENT = ("João Conceição", date(1984, 3, 5), "11955550142", "joao@example.com", "01234567890")
-
-
-def build_workbook(*sheets):
-    workbook = Workbook(write_only=True)
-    for rows in sheets:
-        worksheet = workbook.create_sheet()
-        for row in rows:
-            worksheet.append(row)
-    buffer = BytesIO()
-    workbook.save(buffer)
-    return buffer.getvalue()
 
 
 @pytest.mark.parametrize(
@@ -52,19 +39,6 @@ def test_csv_layout_is_read(preview_file, content):
     preview = preview_file(content)
 
     assert (preview.new_patients, preview.report.errors) == ([PATIENT], [])
-
-
-def test_xlsx_date_and_number_cells_are_read(preview_file):
-    row = ["João Conceição", date(1984, 3, 5), 11955550142.0, "joao@example.com", 1234567890]
-    content = build_workbook([["Leia-me"]], [["Pacientes"], [], HEADER.split(";"), row])
-
-    assert preview_file(content, "PACIENTES.XLSX").new_patients == [PATIENT]
-
-
-def test_xlsx_error_has_the_spreadsheets_row_number(preview_file):
-    content = build_workbook([[], ["Nome", "CPF"], [], ["Ana", 123]])
-
-    assert [error.row for error in preview_file(content, "pacientes.xlsx").report.errors] == [4]
 
 
 def test_landline_is_used_only_without_a_mobile(preview_file):

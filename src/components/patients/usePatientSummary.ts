@@ -11,6 +11,7 @@ export const usePatientSummary = ({birthDate, phone}: PatientRead): string => {
   const today = useToday();
   return joinDetails(
     birthDate && t('patients.age', {count: getAge(birthDate, today)}),
-    phone && formatPhone(phone),
+    // The area code stays on the number's line.
+    phone && formatPhone(phone).replace(' ', '\u00a0'),
   );
 };

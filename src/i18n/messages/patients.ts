@@ -62,7 +62,7 @@ export const patients = {
         es: 'Sin resultados',
       },
       message: {
-        en: 'Check the spelling, or try part of the phone or CPF.',
+        en: 'Check the spelling of the name, or try part of the phone or the CPF.',
         pt: 'Confira a grafia ou tente parte do telefone ou do CPF.',
         es: 'Revisa el nombre o prueba con parte del teléfono o del CPF.',
       },

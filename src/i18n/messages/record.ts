@@ -1,7 +1,7 @@
 export const record = {
   title: {en: 'Patient record', pt: 'Prontuário', es: 'Historia clínica'},
   born: {en: 'Born {{date}}', pt: 'Nasc. {{date}}', es: 'Nac. {{date}}'},
-  cpf: {en: 'CPF {{cpf}}', pt: 'CPF {{cpf}}', es: 'CPF {{cpf}}'},
+  cpf: {en: 'CPF\u00a0{{cpf}}', pt: 'CPF\u00a0{{cpf}}', es: 'CPF\u00a0{{cpf}}'},
   call: {
     en: 'Call {{name}}',
     pt: 'Ligar para {{name}}',

@@ -8,6 +8,7 @@ import {
 import type {AnamnesisRead} from '../../api/generated/api.schemas';
 import AnamnesisProgress from '../../components/anamnesis/AnamnesisProgress';
 import {type Answers, isAnswered} from '../../components/anamnesis/answers';
+import Button from '../../components/Button';
 import Notice from '../../components/feedback/Notice';
 import Header from '../../components/layout/Header';
 import Row from '../../components/layout/Row';
@@ -18,6 +19,7 @@ import WriteButton from '../../components/WriteButton';
 import {useStyles} from '../../context/ThemeContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {Draft} from '../../hooks/useDraft';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useWrite} from '../../hooks/useWrite';
 import type {Theme} from '../../theme/theme';
 import {spacing} from '../../theme/tokens';
@@ -39,6 +41,7 @@ const AnamnesisForm: FC<Props> = ({response, draft, title, dataUpdatedAt}) => {
     response.answers,
     draft,
   );
+  const isOnline = useIsOnline();
   const confirmation = useDisclosure();
   const [showsErrors, setShowsErrors] = useState(false);
   const firstMissingCard = useRef<QuestionCardHandle>(null);
@@ -71,13 +74,15 @@ const AnamnesisForm: FC<Props> = ({response, draft, title, dataUpdatedAt}) => {
       dataUpdatedAt={dataUpdatedAt}
       footer={
         <Row wraps>
-          <WriteButton
-            variant="tonal"
-            label={t('anamnesis.saveDraft')}
-            isPending={draftUpload.isPending}
-            onPress={() => draftUpload.submit(request)}
-            style={styles.button}
-          />
+          {isOnline && (
+            <Button
+              variant="tonal"
+              label={t('anamnesis.saveDraft')}
+              isPending={draftUpload.isPending}
+              onPress={() => draftUpload.submit(request)}
+              style={styles.button}
+            />
+          )}
           <WriteButton
             label={t('anamnesis.submission.action')}
             isPending={submission.isPending}
