@@ -1,3 +1,6 @@
+const {version: runtimeVersion} = require('@babel/runtime/package.json');
+
+const RELEASE_ENTRY_PATH = require.resolve('./index.js');
 const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#]+[^\s?#]*$/;
 
 const getReleaseApiUrl = () => {
@@ -10,11 +13,14 @@ const getReleaseApiUrl = () => {
   return apiUrl.replace(/\/+$/, '');
 };
 
-/** Only index.js reads `process.env.API_URL`, so only a release build requires the variable. */
+/** Replaces `process.env.API_URL` in the release entry, which debug builds never load. */
 const inlineApiUrl = ({types}) => ({
   visitor: {
-    MemberExpression(path) {
-      if (path.matchesPattern('process.env.API_URL')) {
+    MemberExpression(path, {filename}) {
+      if (
+        filename === RELEASE_ENTRY_PATH &&
+        path.matchesPattern('process.env.API_URL')
+      ) {
         path.replaceWith(types.stringLiteral(getReleaseApiUrl()));
       }
     },
@@ -22,7 +28,10 @@ const inlineApiUrl = ({types}) => ({
 });
 
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the runtime's version, Babel copies its newer helpers into each module.
+  presets: [
+    ['module:@react-native/babel-preset', {enableBabelRuntime: runtimeVersion}],
+  ],
   // The worklets plugin must be the last one.
   plugins: [
     inlineApiUrl,

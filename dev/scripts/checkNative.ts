@@ -1,8 +1,9 @@
 /** Runs the steps of a native build that need neither Xcode nor the Android SDK. */
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {
   existsSync,
+  mkdirSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
@@ -10,7 +11,7 @@ import {
   statSync,
 } from 'node:fs';
 import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {join, relative} from 'node:path';
 import {dependencies} from '../../package.json';
 import {listDevelopmentSources, measurePackages} from './sourceMaps';
 
@@ -21,14 +22,22 @@ const API_URL = 'https://api.example.com';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 const ANDROID_ONLY_PACKAGES = ['react-native-vision-camera-barcode-scanner'];
 const LISTED_PACKAGE_COUNT = 12;
+const BUNDLE_DIRECTORY = 'build/native';
 
-const outputDirectory = mkdtempSync(join(tmpdir(), 'prontia-native-'));
+const codegenDirectory = mkdtempSync(join(tmpdir(), 'prontia-native-'));
 
-const runReactNative = (...commandArguments: string[]): string =>
-  execFileSync('node_modules/.bin/react-native', commandArguments, {
+/** Returns the command's output, which is printed only if it fails. */
+const runCommand = (command: string, commandArguments: string[]): string => {
+  const {status, stdout, stderr} = spawnSync(command, commandArguments, {
     encoding: 'utf8',
     env: {...process.env, API_URL},
   });
+  assert(status === 0, `${command} failed:\n${stdout}${stderr}`);
+  return stdout;
+};
+
+const runReactNative = (...commandArguments: string[]): string =>
+  runCommand('node_modules/.bin/react-native', commandArguments);
 
 const formatSize = (byteCount: number): string =>
   `${(byteCount / 1e6).toFixed(2)} MB`;
@@ -49,7 +58,7 @@ const checkAutolinking = (): void => {
 };
 
 const checkCodegen = (platform: Platform): void => {
-  const outputPath = join(outputDirectory, `codegen-${platform}`);
+  const outputPath = join(codegenDirectory, platform);
   runReactNative(
     'codegen',
     `--platform=${platform}`,
@@ -64,7 +73,7 @@ const checkCodegen = (platform: Platform): void => {
 };
 
 const checkBundle = (platform: Platform): void => {
-  const bundlePath = join(outputDirectory, `${platform}.js`);
+  const bundlePath = join(BUNDLE_DIRECTORY, `${platform}.jsbundle`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
   runReactNative(
@@ -74,15 +83,15 @@ const checkBundle = (platform: Platform): void => {
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${process.cwd()}`,
     ...process.argv.slice(2),
   );
   const bundle = readFileSync(bundlePath, 'utf8');
   const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  assert(sourceMap.sources.includes('App.tsx'), 'The source map lacks App.tsx');
-  assert.deepEqual(listDevelopmentSources(sourceMap.sources), []);
+  const sources = sourceMap.sources.map((path: string) => relative('.', path));
+  assert(sources.includes('App.tsx'), 'The source map lacks App.tsx');
+  assert.deepEqual(listDevelopmentSources(sources), []);
   assert(bundle.includes(API_URL), `The ${platform} bundle lacks API_URL`);
-  execFileSync(HERMESC_PATH, [
+  runCommand(HERMESC_PATH, [
     '-O',
     '-w',
     '-emit-binary',
@@ -93,15 +102,16 @@ const checkBundle = (platform: Platform): void => {
   console.log(
     `${platform} bundle: ${formatSize(statSync(bundlePath).size)} minified, ${formatSize(statSync(bytecodePath).size)} of bytecode`,
   );
-  measurePackages(bundle, sourceMap)
+  measurePackages(bundle, sources)
     .slice(0, LISTED_PACKAGE_COUNT)
     .forEach(([name, size]) => console.log(`  ${formatSize(size)}  ${name}`));
 };
 
 try {
+  mkdirSync(BUNDLE_DIRECTORY, {recursive: true});
   checkAutolinking();
   PLATFORMS.forEach(checkCodegen);
   PLATFORMS.forEach(checkBundle);
 } finally {
-  rmSync(outputDirectory, {recursive: true});
+  rmSync(codegenDirectory, {recursive: true});
 }

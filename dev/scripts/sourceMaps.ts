@@ -1,5 +1,4 @@
-/** Reads a release bundle's source map, whose paths are relative to the project root. */
-import {SourceMap, type SourceMapPayload} from 'node:module';
+/** Each `sources` parameter lists a source map's files, relative to the project root. */
 
 const DEVELOPMENT_SOURCE_PATTERN =
   /^(dev|e2e)\/|node_modules\/(react-native-web|react-dom)\//;
@@ -8,24 +7,19 @@ const PACKAGE_NAME_PATTERN = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 export const listDevelopmentSources = (sources: string[]): string[] =>
   sources.filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source));
 
-/** Returns each package's size in bytes, largest first. Metro writes one module a line. */
+/** Returns each package's size in bytes, largest first. */
 export const measurePackages = (
   bundle: string,
-  payload: SourceMapPayload,
+  sources: string[],
 ): [string, number][] => {
-  const sourceMap = new SourceMap(payload);
-  const getPackageName = (line: string, lineIndex: number): string => {
-    const entry = sourceMap.findEntry(lineIndex, line.length);
-    if (!('generatedLine' in entry) || entry.generatedLine !== lineIndex) {
-      return '(JSON and assets)';
-    }
-    return PACKAGE_NAME_PATTERN.exec(entry.originalSource)?.[1] ?? '(app)';
-  };
-
+  // After its polyfills, Metro writes one __d() call for each source, in the same order.
+  const modules = bundle.split('\n__d(').slice(1);
+  const moduleSources = sources.slice(-modules.length);
   const sizes = new Map<string, number>();
-  bundle.split('\n').forEach((line, lineIndex) => {
-    const name = getPackageName(line, lineIndex);
-    sizes.set(name, (sizes.get(name) ?? 0) + Buffer.byteLength(line));
+  modules.forEach((code, index) => {
+    const name =
+      moduleSources[index]?.match(PACKAGE_NAME_PATTERN)?.[1] ?? 'src';
+    sizes.set(name, (sizes.get(name) ?? 0) + Buffer.byteLength(code));
   });
   return [...sizes].sort(([, left], [, right]) => right - left);
 };

@@ -3,9 +3,9 @@ import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
 import {ptBR} from 'date-fns/locale/pt-BR';
 import {parseISO} from 'date-fns/parseISO';
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 import {CALENDAR_DATE_PATTERN, isCalendarDate} from '../utils/calendar';
+import {formatInTimeZone} from '../utils/timeZones';
 import {DATE_PATTERNS, type DateStyle} from './datePatterns';
 import {LANGUAGE_TAGS, type Locale} from './locales';
 

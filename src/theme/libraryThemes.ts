@@ -2,36 +2,38 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme, which would import the whole library.
+import {
+  configureFonts,
+  DefaultTheme as DefaultPaperTheme,
+} from 'react-native-paper';
 import type {MD3Theme} from 'react-native-paper';
 import type {Theme} from './theme';
 import {fonts} from './tokens';
 
-export const createPaperTheme = ({isDark, colors, tones}: Theme): MD3Theme => {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...baseTheme,
-    fonts: configureFonts({
-      config: {fontFamily: fonts.regular, fontWeight: '400'},
-    }),
-    colors: {
-      ...baseTheme.colors,
-      primary: colors.primary,
-      onPrimary: colors.onPrimary,
-      primaryContainer: tones.primary.background,
-      onPrimaryContainer: tones.primary.text,
-      background: colors.background,
-      surface: colors.surface,
-      onSurface: colors.text,
-      surfaceVariant: tones.neutral.background,
-      onSurfaceVariant: colors.secondaryText,
-      outline: colors.outline,
-      outlineVariant: colors.divider,
-      error: tones.error.text,
-      backdrop: colors.backdrop,
-    },
-  };
-};
+export const createPaperTheme = ({isDark, colors, tones}: Theme): MD3Theme => ({
+  ...DefaultPaperTheme,
+  dark: isDark,
+  fonts: configureFonts({
+    config: {fontFamily: fonts.regular, fontWeight: '400'},
+  }),
+  colors: {
+    ...DefaultPaperTheme.colors,
+    primary: colors.primary,
+    onPrimary: colors.onPrimary,
+    primaryContainer: tones.primary.background,
+    onPrimaryContainer: tones.primary.text,
+    background: colors.background,
+    surface: colors.surface,
+    onSurface: colors.text,
+    surfaceVariant: tones.neutral.background,
+    onSurfaceVariant: colors.secondaryText,
+    outline: colors.outline,
+    outlineVariant: colors.divider,
+    error: tones.error.text,
+    backdrop: colors.backdrop,
+  },
+});
 
 export const createNavigationTheme = ({
   isDark,
