@@ -13,14 +13,20 @@ test('an offline cold start shows lists that the patient never opened', async ({
   });
   await phone.logIn(patient);
   await phone.waitUntilStored('appointment_booked');
-  await phone.waitUntilStored('/appointments/');
+  await Promise.all(
+    ['/appointments/', '/anamnesis', '/documents', '/titles'].map(path =>
+      phone.waitUntilStored(path),
+    ),
+  );
   await phone.setAirplaneMode(true);
 
   await phone.launchApp();
 
   await phone.getButton('Notifications').click();
   await expect(phone.getButton('Mark all as read')).toBeDisabled();
-  await expect(phone.getButton('Appointment booked')).toBeVisible();
+  await phone.getButton('Form to fill in').click();
+  await expect(phone.getOption('Yes').first()).toBeVisible();
+  await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await phone.getTab('Visits').click();
   await phone.getButton('Scheduled').click();

@@ -1,4 +1,6 @@
 import type {QueryClient} from '@tanstack/react-query';
+import {prefetchPatientAnamneses} from './anamnesisQueries';
+import {prefetchPatientDocuments} from './documentQueries';
 import {AppointmentPeriod} from './generated/api.schemas';
 import {
   getListProfessionalsQueryOptions,
@@ -9,7 +11,9 @@ import {
   getGetAppointmentQueryKey,
   getListAppointmentsInfiniteQueryOptions,
 } from './generated/scheduling';
+import {prefetchPatientPlans} from './planQueries';
 import {PAGED_QUERY} from './queryClient';
+import {prefetchPatientTitles} from './titleQueries';
 
 const prefetchAppointments = async (
   queryClient: QueryClient,
@@ -35,6 +39,10 @@ export const prefetchPatientLists = (
     ...Object.values(AppointmentPeriod).map(period =>
       prefetchAppointments(queryClient, period),
     ),
+    prefetchPatientAnamneses(queryClient),
+    prefetchPatientDocuments(queryClient),
+    prefetchPatientPlans(queryClient),
+    prefetchPatientTitles(queryClient),
     queryClient.prefetchQuery(getListProfessionalsQueryOptions()),
     queryClient.prefetchQuery(getListServicesQueryOptions()),
     queryClient.prefetchInfiniteQuery(
