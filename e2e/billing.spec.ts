@@ -47,7 +47,9 @@ test('staff filter titles by status and patient', async ({
   await phone.getButton('Filter by patient').click();
   await phone.sheet.getByRole('button', {name: 'Ana Ribeiro'}).click();
 
-  await expect(phone.getButton('R$1,026.56')).toHaveText([/Crown6 days late/]);
+  await expect(phone.getButton('R$1,026.56')).toHaveText([
+    /Crown.*6 days late/,
+  ]);
 });
 
 test('a partial payment clears the slip and asks for a new one', async ({

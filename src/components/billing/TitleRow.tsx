@@ -21,8 +21,8 @@ const STATUS_ICONS: Record<TitleStatus, IconName> = {
   cancelled: 'cancel',
 };
 
-/** An amount that would leave the texts less than this moves below them. */
-const MIN_TEXT_WIDTH = 96;
+/** An amount that would leave the name less than this moves below it. */
+const MIN_NAME_WIDTH = 96;
 
 interface Props {
   title: TitleRead;
@@ -47,25 +47,25 @@ const TitleRow: FC<Props> = ({title, showsPatient, isAmountInCaption}) => {
         icon={STATUS_ICONS[title.status]}
         tone={TITLE_TONES[title.status]}
       />
-      <Row wraps style={styles.content}>
-        <Column style={styles.texts}>
-          <AppText variant="bodyStrong">
+      <Column fills>
+        <Row wraps style={styles.firstLine}>
+          <AppText variant="bodyStrong" style={styles.name}>
             {showsPatient ? title.patientName : getName(title)}
           </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {joinDetails(
-              showsPatient && getName(title),
-              isAmountInCaption && amount,
-              describeStatus(title),
-            )}
-          </AppText>
-        </Column>
-        {!isAmountInCaption && (
-          <AppText variant="bodyStrong" isTabular>
-            {amount}
-          </AppText>
-        )}
-      </Row>
+          {!isAmountInCaption && (
+            <AppText variant="bodyStrong" isTabular>
+              {amount}
+            </AppText>
+          )}
+        </Row>
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails(
+            showsPatient && getName(title),
+            isAmountInCaption && amount,
+            describeStatus(title),
+          )}
+        </AppText>
+      </Column>
     </Touchable>
   );
 };
@@ -78,8 +78,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  content: {flex: 1},
-  texts: {flexGrow: 1, flexBasis: MIN_TEXT_WIDTH},
+  firstLine: {alignItems: 'flex-start', rowGap: 0},
+  name: {flexGrow: 1, flexBasis: MIN_NAME_WIDTH},
 });
 
 export default TitleRow;

@@ -9,7 +9,7 @@ interface TitleLabels {
   formatDay(date: string): string;
   /** "Crown · 2 of 4" */
   getName(title: TitleRead): string;
-  /** "Due February 5", "6 days late" or "Paid December 4 · Pix" */
+  /** "Due February 5", "6 days late" or "Paid December 4" */
   describeStatus(title: TitleRead): string;
 }
 
@@ -47,18 +47,13 @@ export const useTitleLabels = (): TitleLabels => {
     if (title.status === 'cancelled') {
       return t('billing.status.cancelled');
     }
-    const lastPayment = title.payments
-      .filter(payment => !payment.reversedAt)
-      .at(-1);
-    return title.paidAt
-      ? joinDetails(
-          t('billing.paidOn', {date: formatDay(title.paidAt)}),
-          lastPayment && t(`billing.method.${lastPayment.paymentMethod}`),
-        )
-      : joinDetails(
-          describeDueDate(title),
-          lastPayment && t('billing.partlyPaid'),
-        );
+    if (title.paidAt) {
+      return t('billing.paidOn', {date: formatDay(title.paidAt)});
+    }
+    return joinDetails(
+      describeDueDate(title),
+      title.balance !== title.amount && t('billing.partlyPaid'),
+    );
   };
 
   return {formatDay, getName, describeStatus};

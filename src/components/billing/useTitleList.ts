@@ -17,7 +17,7 @@ type TitleListQuery = UseInfiniteQueryResult<
 >;
 
 interface TitleList {
-  /** Its `refetch` also refetches the totals. */
+  /** Its `refetch` and `error` also cover the totals. */
   query: TitleListQuery;
   totals: TitleTotalsRead | undefined;
   isLoadingTotals: boolean;
@@ -29,6 +29,7 @@ export const useTitleList = (params?: ListTitlesParams): TitleList => {
   const {refetch: refetchTitles} = query;
   const {
     data: totals,
+    error: totalsError,
     isLoading: isLoadingTotals,
     refetch: refetchTotals,
   } = useGetTitleTotals(params && {patientId: params.patientId});
@@ -42,5 +43,13 @@ export const useTitleList = (params?: ListTitlesParams): TitleList => {
     },
     [refetchTitles, refetchTotals],
   );
-  return {query: {...query, refetch}, totals, isLoadingTotals};
+  return {
+    query: {
+      ...query,
+      refetch,
+      error: query.error ?? totalsError,
+    } as TitleListQuery,
+    totals,
+    isLoadingTotals,
+  };
 };

@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {TitleRead, TitleStatus} from '../../api/generated/api.schemas';
 import AppText from '../../components/AppText';
 import {TITLE_TONES} from '../../components/billing/titleStatus';
@@ -36,23 +37,30 @@ const TitleHeading: FC<Props> = ({title, showsBalance}) => {
   };
 
   return (
-    <Row>
-      <Column fills>
-        <AppText variant="heading">{getName(title)}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {joinDetails(
-            showsBalance && formatMoney(title.balance),
-            dueDateTexts[title.status],
-          )}
+    <Column>
+      <Row style={styles.firstLine}>
+        <AppText variant="heading" style={styles.name}>
+          {getName(title)}
         </AppText>
-      </Column>
-      <Pill
-        tone={TITLE_TONES[title.status]}
-        icon={STATUS_ICONS[title.status]}
-        label={t(`billing.status.${title.status}`)}
-      />
-    </Row>
+        <Pill
+          tone={TITLE_TONES[title.status]}
+          icon={STATUS_ICONS[title.status]}
+          label={t(`billing.status.${title.status}`)}
+        />
+      </Row>
+      <AppText variant="caption" color="secondaryText">
+        {joinDetails(
+          showsBalance && formatMoney(title.balance),
+          dueDateTexts[title.status],
+        )}
+      </AppText>
+    </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  firstLine: {alignItems: 'flex-start'},
+  name: {flex: 1},
+});
 
 export default TitleHeading;
