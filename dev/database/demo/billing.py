@@ -6,7 +6,6 @@ from dateutil.relativedelta import relativedelta
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.database.demo.context import DemoClinic
-from dev.database.demo.payment_history import load_payment_history
 from prontia.billing.installments import build_installments
 from prontia.billing.models import PaymentMethod, Title
 from prontia.billing.payments import record_payment
@@ -32,7 +31,7 @@ class DemoDebt(NamedTuple):
 
 
 DENTAL_DEBTS = [
-    DemoDebt("Ana Ribeiro", "Coroa de porcelana", "1002.00", -6, installment_count=4, paid_count=1),
+    DemoDebt("Ana Ribeiro", "Coroa", "1002.00", -6, installment_count=4, paid_count=1),
     DemoDebt("Hugo Teles", "Aparelho fixo", "4320.00", -22, installment_count=24, paid_count=6),
     DemoDebt("Karina Lopes", "Clareamento", "690.00", -40),
     DemoDebt("Diego Alves", "Tratamento de canal", "850.00", -75, partial_payment="400.00"),
@@ -48,7 +47,6 @@ MEDICAL_DEBTS = [
 
 
 async def load_titles(session: AsyncSession, demo: DemoClinic) -> None:
-    await load_payment_history(session, demo)
     for debt in DENTAL_DEBTS if demo.is_dental else MEDICAL_DEBTS:
         titles = _build_titles(demo, debt)
         session.add_all(titles)

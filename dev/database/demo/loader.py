@@ -11,6 +11,7 @@ from dev.database.demo.documents import load_documents
 from dev.database.demo.family import load_family
 from dev.database.demo.notifications import load_notifications
 from dev.database.demo.patients import load_patients
+from dev.database.demo.payment_history import load_payment_history
 from dev.database.demo.plans import load_plans
 from dev.database.demo.timeclock import load_clock_entries
 from dev.database.demo.waitlist import load_waitlist
@@ -28,6 +29,7 @@ LOADERS = [
     load_documents,
     load_titles,
     load_plans,
+    load_payment_history,
     load_attachments,
     load_waitlist,
     load_notifications,

@@ -1,8 +1,8 @@
 """A title for each finished appointment. There are thousands, so they bypass the services."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlmodel import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,10 +11,12 @@ from dev.database.demo.context import DemoClinic
 from dev.database.demo.patients import FEATURED_NAMES
 from prontia.billing.models import Payment, PaymentMethod, Title, TitleStatus
 from prontia.clock import get_local_date
+from prontia.plans.models import PlanStatus, TreatmentPlan
+from prontia.queries import select_in_scope
 from prontia.scheduling.models import Appointment, AppointmentStatus
 
-UNPAID_PROBABILITY = 0.012
-MAX_UNPAID_AGE = timedelta(days=45)
+LATE_PAYMENT_PROBABILITY = 0.015
+MAX_DELAY_DAYS = 80
 METHOD_WEIGHTS = {
     PaymentMethod.PIX: 50,
     PaymentMethod.CARD: 35,
@@ -27,46 +29,66 @@ RowValues = dict[str, Any]
 
 async def load_payment_history(session: AsyncSession, demo: DemoClinic) -> None:
     featured_ids = {demo.patients_by_name[name].id for name in FEATURED_NAMES}
-    unpaid_titles, paid_titles = [], []
-    for appointment in demo.appointments:
-        if appointment.status is not AppointmentStatus.FINISHED:
-            continue
-        title = _build_title_values(demo, appointment)
-        is_recent = demo.now - appointment.end < MAX_UNPAID_AGE
-        can_be_unpaid = is_recent and appointment.patient_id not in featured_ids
-        if can_be_unpaid and demo.random.random() < UNPAID_PROBABILITY:
-            unpaid_titles.append(title)
-        else:
-            paid_values = {"status": TitleStatus.PAID, "balance": 0, "paid_at": title["due_date"]}
-            paid_titles.append(title | paid_values)
-    payments = [_build_payment_values(demo, title) for title in paid_titles]
-    await session.exec(insert(Title), params=unpaid_titles + paid_titles)
-    await session.exec(insert(Payment), params=payments)
+    plans = await _load_done_plans_by_appointment(session, demo)
+    titles = [
+        _build_title_values(demo, appointment, plans.get(appointment.id))
+        for appointment in demo.appointments
+        if appointment.status is AppointmentStatus.FINISHED
+        and appointment.patient_id not in featured_ids
+    ]
+    payments = [_build_payment_values(demo, title) for title in titles if title["paid_at"]]
+    # Without render_nulls, each change in which columns are None would start a new batch.
+    await session.exec(insert(Title).execution_options(render_nulls=True), params=titles)
+    await session.exec(insert(Payment).execution_options(render_nulls=True), params=payments)
 
 
-def _build_title_values(demo: DemoClinic, appointment: Appointment) -> RowValues:
-    price = next(service.price for service in demo.services if service.id == appointment.service_id)
+async def _load_done_plans_by_appointment(
+    session: AsyncSession, demo: DemoClinic
+) -> dict[UUID, TreatmentPlan]:
+    statement = select_in_scope(demo.actor, TreatmentPlan).filter_by(status=PlanStatus.DONE)
+    return {plan.appointment_id: plan for plan in await session.exec(statement)}
+
+
+def _build_title_values(
+    demo: DemoClinic, appointment: Appointment, plan: TreatmentPlan | None
+) -> RowValues:
+    service = next(service for service in demo.services if service.id == appointment.service_id)
+    amount = plan.total if plan else service.price
+    due_date = get_local_date(appointment.start, demo.timezone)
+    paid_at = _choose_payment_date(demo, due_date)
     return {
         "id": uuid4(),
         "created_at": appointment.end,
         "clinic_id": demo.clinic.id,
         "patient_id": appointment.patient_id,
-        "description": appointment.service,
-        "amount": price,
-        "balance": price,
-        "due_date": get_local_date(appointment.start, demo.timezone),
-        "status": TitleStatus.OPEN,
+        "plan_id": plan.id if plan else None,
+        "professional_id": plan.professional_id if plan else None,
+        "description": plan.title if plan else service.name,
+        "amount": amount,
+        "balance": 0 if paid_at else amount,
+        "due_date": due_date,
+        "status": TitleStatus.PAID if paid_at else TitleStatus.OPEN,
+        "paid_at": paid_at,
     }
+
+
+def _choose_payment_date(demo: DemoClinic, due_date: date) -> date | None:
+    if demo.random.random() >= LATE_PAYMENT_PROBABILITY:
+        return due_date
+    payment_date = due_date + timedelta(days=demo.random.randint(1, MAX_DELAY_DAYS))
+    return payment_date if payment_date < demo.today else None
 
 
 def _build_payment_values(demo: DemoClinic, title: RowValues) -> RowValues:
     [method] = demo.random.choices(list(METHOD_WEIGHTS), list(METHOD_WEIGHTS.values()))
     return {
         "id": uuid4(),
-        "created_at": title["created_at"],
+        "created_at": title["created_at"] + (title["paid_at"] - title["due_date"]),
         "clinic_id": demo.clinic.id,
         "title_id": title["id"],
         "patient_id": title["patient_id"],
+        "professional_id": title["professional_id"],
+        "due_date": title["due_date"],
         "amount": title["amount"],
         "payment_method": method,
         "paid_at": title["paid_at"],

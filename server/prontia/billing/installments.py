@@ -25,6 +25,7 @@ class BillablePlan(Protocol):
 
     id: UUID
     patient_id: UUID
+    professional_id: UUID
     title: str
     total: Decimal
 
@@ -65,6 +66,7 @@ async def create_plan_titles(
             clinic_id=actor.clinic_id,
             patient_id=plan.patient_id,
             plan_id=plan.id,
+            professional_id=plan.professional_id,
             installment_number=installment.number if is_split else None,
             installment_count=request.installment_count if is_split else None,
             description=plan.title,

@@ -39,18 +39,12 @@ class Title(IdempotentRow, table=True):
         Index(None, "clinic_id", "sort_position", "id"),
         Index(None, "clinic_id", "status", "sort_position", "id"),
         Index(None, "patient_id", "due_date"),
-        Index(
-            "ix_title_paid_late",
-            "clinic_id",
-            "paid_at",
-            "due_date",
-            postgresql_where=text("paid_at > due_date"),
-        ),
     )
 
     patient_id: UUID = Field(foreign_key="patient.id")
-    # The treatment plan that this title is an installment of.
+    # The treatment plan that this title is an installment of, and that plan's professional.
     plan_id: UUID | None = Field(default=None, index=True)
+    professional_id: UUID | None = None
     # Both are None unless the plan has several installments.
     installment_number: int | None = None
     installment_count: int | None = None
@@ -74,10 +68,20 @@ class Payment(IdempotentRow, table=True):
     __table_args__ = (
         CheckConstraint("amount > 0", name="positive_amount"),
         Index(None, "clinic_id", "paid_at"),
+        Index(
+            "ix_payment_late",
+            "clinic_id",
+            "paid_at",
+            "due_date",
+            postgresql_where=text("paid_at > due_date"),
+        ),
     )
 
     title_id: UUID = Field(foreign_key="title.id", index=True)
     patient_id: UUID = Field(foreign_key="patient.id", index=True)
+    # Copies of two columns of the title, which never change, so that reports need no join.
+    professional_id: UUID | None = None
+    due_date: date
     amount: Decimal = Field(sa_type=MONEY_TYPE)
     interest_amount: Decimal = Field(default=Decimal("0.00"), sa_type=MONEY_TYPE)
     payment_method: PaymentMethod = Field(sa_type=create_enum_type(PaymentMethod))

@@ -47,6 +47,8 @@ async def record_payment(
         clinic_id=scope.clinic_id,
         title_id=title.id,
         patient_id=title.patient_id,
+        professional_id=title.professional_id,
+        due_date=title.due_date,
         amount=request.amount,
         interest_amount=request.interest_amount,
         payment_method=request.payment_method,

@@ -1,8 +1,9 @@
 """Static Pix payloads: the text of a Pix QR code."""
 
-import unicodedata
 from binascii import crc_hqx
 from decimal import Decimal
+
+from prontia.ascii_text import convert_to_ascii
 
 MAX_NAME_LENGTH = 25
 MAX_CITY_LENGTH = 15
@@ -22,8 +23,8 @@ def build_pix_payload(
         "53": "986",  # ISO 4217 code of BRL
         "54": f"{amount:.2f}",
         "58": "BR",
-        "59": _convert_to_ascii(merchant_name, MAX_NAME_LENGTH),
-        "60": _convert_to_ascii(merchant_city, MAX_CITY_LENGTH),
+        "59": _normalize_name(merchant_name, MAX_NAME_LENGTH),
+        "60": _normalize_name(merchant_city, MAX_CITY_LENGTH),
         "62": _encode_fields({"05": transaction_id[:MAX_TRANSACTION_ID_LENGTH]}),
     }
     content = _encode_fields(fields) + _CRC_FIELD_PREFIX
@@ -34,7 +35,6 @@ def _encode_fields(fields: dict[str, str]) -> str:
     return "".join(f"{field_id}{len(value):02}{value}" for field_id, value in fields.items())
 
 
-def _convert_to_ascii(text: str, max_length: int) -> str:
-    ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+def _normalize_name(text: str, max_length: int) -> str:
     # The format allows no empty value.
-    return " ".join(ascii_text.split())[:max_length].rstrip() or "NA"
+    return " ".join(convert_to_ascii(text).split())[:max_length].rstrip() or "NA"

@@ -1,6 +1,5 @@
 import pytest
 
-from prontia.billing.models import Title
 from tests.support.billing import create_title, pay_title, send_reversal
 from tests.support.reports import get_report, insert_plan
 
@@ -86,11 +85,11 @@ def test_cancelled_title_is_not_overdue(manager, title):
 
 @pytest.mark.parametrize(("index", "expected"), [(0, ("300.00", "700.00")), (1, ("0.00", "0.00"))])
 def test_money_belongs_to_the_professional_of_the_plan(clinic, manager, title, index, expected):
-    plan = insert_plan(clinic, title["patientId"])
-    clinic.database.update_row(Title, title["id"], plan_id=plan.id)
-    pay_title(manager, title, amount="300.00", paidAt="2027-02-10")
-    title_without_plan = create_title(manager, title["patientId"], dueDate="2027-02-01")
-    pay_title(manager, title_without_plan, amount="50.00", paidAt="2027-02-10")
+    plan = insert_plan(clinic, title["patientId"], status="approved", total=1000)
+    terms = {"installmentCount": 1, "firstDueDate": "2027-02-01"}
+    [plan_title] = manager.post(f"/plans/{plan.id}/titles", terms).json()["items"]
+    pay_title(manager, plan_title, amount="300.00", paidAt="2027-02-10")
+    pay_title(manager, title, amount="50.00", paidAt="2027-02-10")
 
     figures = get_report(manager, professionalId=clinic.professional_ids[index])["current"]
 

@@ -22,6 +22,7 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.String(), nullable=True),
         sa.Column("patient_id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("professional_id", sa.Uuid(), nullable=True),
         sa.Column("installment_number", sa.Integer(), nullable=True),
         sa.Column("installment_count", sa.Integer(), nullable=True),
         sa.Column("description", sa.String(), nullable=False),
@@ -51,12 +52,6 @@ def upgrade() -> None:
         "title",
         ["clinic_id", "status", "sort_position", "id"],
     )
-    op.create_index(
-        "ix_title_paid_late",
-        "title",
-        ["clinic_id", "paid_at", "due_date"],
-        postgresql_where=sa.text("paid_at > due_date"),
-    )
     op.create_index(op.f("ix_title_patient_id_due_date"), "title", ["patient_id", "due_date"])
     op.create_index(op.f("ix_title_plan_id"), "title", ["plan_id"])
     op.create_table(
@@ -67,6 +62,8 @@ def upgrade() -> None:
         sa.Column("request_hash", sa.String(), nullable=True),
         sa.Column("title_id", sa.Uuid(), nullable=False),
         sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("professional_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("interest_amount", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("payment_method", sa.String(32), nullable=False),
@@ -84,5 +81,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_payment_clinic_id_paid_at"), "payment", ["clinic_id", "paid_at"])
+    op.create_index(
+        "ix_payment_late",
+        "payment",
+        ["clinic_id", "paid_at", "due_date"],
+        postgresql_where=sa.text("paid_at > due_date"),
+    )
     op.create_index(op.f("ix_payment_patient_id"), "payment", ["patient_id"])
     op.create_index(op.f("ix_payment_title_id"), "payment", ["title_id"])
