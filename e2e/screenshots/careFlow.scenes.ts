@@ -17,7 +17,7 @@ demoTest('the care flow board', async ({phone}) => {
   await phone.getTab('Checked in').click();
   await expect(getColumn(phone, 'Scheduled')).not.toBeInViewport({ratio: 0.05});
   await captureScene(phone, 'care-flow');
-  await getColumn(phone, 'Checked in').getByRole('button').first().click();
+  await phone.page.getByRole('group').getByRole('button').first().click();
   await captureScene(phone, 'care-flow-menu');
   await phone.getButton('Close').click();
   await phone.getButton('Filter by professional').click();

@@ -1,6 +1,7 @@
 """The life cycle of one /ws/flow connection."""
 
 import asyncio
+import random
 from collections.abc import Coroutine
 from contextlib import suppress
 from dataclasses import dataclass
@@ -94,7 +95,8 @@ class FlowSocket:
         self, subscriber: Subscriber, auth_session_id: UUID, credentials: SocketCredentials
     ) -> None:
         while True:
-            await asyncio.sleep(REVALIDATION_INTERVAL_SECONDS)
+            # The jitter spreads the queries of sockets that connected at the same time.
+            await asyncio.sleep(REVALIDATION_INTERVAL_SECONDS * random.uniform(0.5, 1))
             subscriber.scope = await self._validate_subscription(auth_session_id, credentials)
 
     async def _send_messages(self, subscriber: Subscriber) -> None:
