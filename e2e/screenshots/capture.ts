@@ -111,6 +111,7 @@ export const captureScene = async ({page}: Phone, scene: string) => {
     await applyVariant(page, variant);
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, scene, `${variant.name}.png`),
+      animations: 'disabled',
     });
     if (AUDITED_VARIANT_NAMES.includes(variant.name)) {
       await auditAccessibility(page, `${scene} ${variant.name}`);

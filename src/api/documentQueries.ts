@@ -6,9 +6,6 @@ import {
 } from './generated/documents';
 import {PAGED_QUERY} from './queryClient';
 
-/** axios would write a list as `type[]=…`, and the server reads `type=…&type=…`. */
-export const TYPE_FILTER_REQUEST = {paramsSerializer: {indexes: null}};
-
 /** All of a patient's documents with their bodies, so that tabs and search work offline. */
 export const PATIENT_DOCUMENTS_QUERY = getListDocumentsInfiniteQueryOptions(
   {limit: 200},

@@ -1,6 +1,5 @@
 import type {FC, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TYPE_FILTER_REQUEST} from '../../api/documentQueries';
 import type {DocumentType} from '../../api/generated/api.schemas';
 import {useListDocumentsInfinite} from '../../api/generated/documents';
 import {PAGED_QUERY} from '../../api/queryClient';
@@ -36,7 +35,7 @@ const PatientDocumentList: FC<Props> = ({patient, kind, header}) => {
   const {t} = useTranslation();
   const query = useListDocumentsInfinite(
     {patientId: patient.id, type: TYPES[kind]},
-    {query: PAGED_QUERY, request: TYPE_FILTER_REQUEST},
+    {query: PAGED_QUERY},
   );
 
   return (

@@ -48,7 +48,8 @@ const SheetPanel: FC<SheetPanelProps> = ({
 
 const styles = StyleSheet.create({
   panel: {flexShrink: 1},
-  content: {gap: spacing.lg, paddingHorizontal: spacing.lg},
+  // The bottom padding keeps the outline of a focused last field visible.
+  content: {gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: 2},
   footer: {paddingHorizontal: spacing.lg},
 });
 

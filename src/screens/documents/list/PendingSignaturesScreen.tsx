@@ -1,6 +1,5 @@
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TYPE_FILTER_REQUEST} from '../../../api/documentQueries';
 import type {DocumentType} from '../../../api/generated/api.schemas';
 import {useListDocumentsInfinite} from '../../../api/generated/documents';
 import {PAGED_QUERY} from '../../../api/queryClient';
@@ -23,7 +22,7 @@ const PendingSignaturesScreen: FC = () => {
     useState<(typeof STATUSES)[number]>('pending_signature');
   const query = useListDocumentsInfinite(
     {status, type: TYPES},
-    {query: PAGED_QUERY, request: TYPE_FILTER_REQUEST},
+    {query: PAGED_QUERY},
   );
 
   return (
