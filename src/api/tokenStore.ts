@@ -23,10 +23,11 @@ export const saveTokens = async ({
   refreshToken,
 }: Tokens): Promise<void> => {
   tokens = {accessToken, refreshToken};
-  // If secure storage fails, the AuthSession still lasts until the app closes.
-  await secureStorage
-    .setItem(REFRESH_TOKEN_KEY, refreshToken)
-    .catch(() => undefined);
+  try {
+    await secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+  } catch {
+    // The AuthSession still lasts until the app closes.
+  }
 };
 
 /** Returns false if secure storage holds no readable refresh token. */
@@ -40,6 +41,9 @@ export const restoreTokens = async (): Promise<boolean> => {
 
 export const clearTokens = async (): Promise<void> => {
   tokens = null;
-  // A token that cannot be removed is never restored, because its stored session is erased.
-  await secureStorage.removeItem(REFRESH_TOKEN_KEY).catch(() => undefined);
+  try {
+    await secureStorage.removeItem(REFRESH_TOKEN_KEY);
+  } catch {
+    // The token is never restored, because its stored session is erased.
+  }
 };
