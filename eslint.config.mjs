@@ -58,7 +58,7 @@ const RECOIL_IMPORTS = {
   message: 'Only src/state imports Recoil.',
 };
 const BARREL_IMPORTS = {
-  regex: '^(date-fns|date-fns/locale|date-fns-tz)$',
+  regex: '^(date-fns|date-fns/locale|date-fns-tz|date-fns-tz/format.*)$',
   message: 'Metro does not tree-shake: import the single module.',
 };
 

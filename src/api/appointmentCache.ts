@@ -1,7 +1,7 @@
 /** Keeps the cached appointment queries current. */
 import type {Query, QueryClient, QueryFilters} from '@tanstack/react-query';
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {CALENDAR_DATE_PATTERN} from '../utils/calendar';
+import {formatInTimeZone} from '../utils/timeZones';
 import type {
   AppointmentRead,
   ListAppointmentsParams,

@@ -1,12 +1,12 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Column from '../../components/layout/Column';
 import Row from '../../components/layout/Row';
-import {useStyles, useTheme} from '../../context/ThemeContext';
+import QrCode from '../../components/QrCode';
+import {useStyles} from '../../context/ThemeContext';
 import type {Theme} from '../../theme/theme';
 import {spacing} from '../../theme/tokens';
 import {useCopyText} from './useCopyText';
@@ -20,7 +20,6 @@ interface Props {
 
 const PixPanel: FC<Props> = ({payload, hint}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const copyPayload = useCopyText(payload, t('billing.pix.copied'));
 
@@ -31,13 +30,7 @@ const PixPanel: FC<Props> = ({payload, hint}) => {
         role="img"
         aria-label={t('billing.pix.qrCode')}
         style={styles.quietZone}>
-        <QRCode
-          value={payload}
-          size={QR_CODE_SIZE}
-          ecl="L"
-          color={colors.ink}
-          backgroundColor={colors.paper}
-        />
+        <QrCode value={payload} size={QR_CODE_SIZE} />
       </View>
       <Column fills gap="sm">
         <AppText variant="caption" color="secondaryText">

@@ -1,7 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {useGetReceptionQr} from '../../api/generated/checkin';
 import AppText from '../../components/AppText';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
@@ -15,6 +14,7 @@ import RowGroup from '../../components/layout/RowGroup';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import ListRow from '../../components/ListRow';
+import QrCode from '../../components/QrCode';
 import {useTheme} from '../../context/ThemeContext';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {useMembership} from '../../state/session';
@@ -26,7 +26,6 @@ const MAX_QR_SIZE = 360;
 
 const ReceptionQrScreen: FC = () => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {clinicName} = useMembership();
   const openTab = useOpenTab();
   const size = Math.min(
@@ -58,12 +57,7 @@ const ReceptionQrScreen: FC = () => {
                 role="img"
                 aria-label={t('checkin.reception.title')}
                 style={[styles.quietZone, {backgroundColor: colors.paper}]}>
-                <QRCode
-                  value={qrPayload}
-                  size={size}
-                  color={colors.ink}
-                  backgroundColor={colors.paper}
-                />
+                <QrCode value={qrPayload} size={size} />
               </View>
               <AppText color="secondaryText" isCentered>
                 {t('checkin.reception.message')}
