@@ -26,6 +26,7 @@ const MAX_QR_SIZE = 360;
 
 const ReceptionQrScreen: FC = () => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {clinicName} = useMembership();
   const openTab = useOpenTab();
   const size = Math.min(
