@@ -1,5 +1,6 @@
 from datetime import time
 from decimal import Decimal
+from functools import cache
 from itertools import pairwise
 from typing import Annotated, Self
 from uuid import UUID
@@ -17,6 +18,8 @@ from prontia.tax_ids import TaxId
 MAX_DURATION_MINUTES = 12 * 60
 
 
+# available_timezones() reads every zone file.
+@cache
 def _check_timezone(name: str) -> str:
     if name not in available_timezones():
         raise ValueError(f"{name!r} is not an IANA time zone, such as 'America/Sao_Paulo'")
