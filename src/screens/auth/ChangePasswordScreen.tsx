@@ -8,7 +8,7 @@ import Card from '../../components/layout/Card';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
-import SignOutButton from '../../components/SignOutButton';
+import LogoutButton from '../../components/LogoutButton';
 import WriteButton from '../../components/WriteButton';
 import {useWrite} from '../../hooks/useWrite';
 import {useAccount} from '../../state/session';
@@ -104,7 +104,7 @@ const ChangePasswordScreen: FC<ScreenProps<'ChangePassword'>> = ({
             onSubmitEditing={() => submitForm()}
           />
         </Card>
-        {isTemporary && <SignOutButton variant="text" />}
+        {isTemporary && <LogoutButton variant="text" />}
       </ScrollContent>
     </Screen>
   );

@@ -7,8 +7,8 @@ import RowGroup from '../../components/layout/RowGroup';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import ListRow from '../../components/ListRow';
+import LogoutButton from '../../components/LogoutButton';
 import Pill from '../../components/Pill';
-import SignOutButton from '../../components/SignOutButton';
 import {useAccountRefresh} from '../../hooks/useAccountRefresh';
 import {PLATFORM_ICONS} from '../../hooks/useServiceIcon';
 import {
@@ -58,7 +58,7 @@ const ClinicPickerScreen: FC<ScreenProps<'ClinicPicker'>> = ({navigation}) => {
             <AppText color="secondaryText" isCentered>
               {t('auth.clinicPicker.hint')}
             </AppText>
-            <SignOutButton variant="text" />
+            <LogoutButton variant="text" />
           </>
         )}
       </ScrollContent>

@@ -13,7 +13,7 @@ import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import SectionHeader from '../../components/layout/SectionHeader';
 import ListRow from '../../components/ListRow';
-import SignOutButton from '../../components/SignOutButton';
+import LogoutButton from '../../components/LogoutButton';
 import {useAccount, useMembership} from '../../state/session';
 import type {ScreenProps} from '../../types/navigation';
 import {joinDetails} from '../../utils/text';
@@ -74,7 +74,7 @@ const SettingsScreen: FC<ScreenProps<'Settings'>> = ({navigation}) => {
             onPress={() => navigation.navigate('AddClinic')}
           />
         </RowGroup>
-        <SignOutButton variant="destructive" />
+        <LogoutButton variant="destructive" />
       </ScrollContent>
     </Screen>
   );

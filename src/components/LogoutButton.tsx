@@ -9,7 +9,7 @@ import Button, {type ButtonProps} from './Button';
 import Notice from './feedback/Notice';
 import ConfirmSheet from './sheets/ConfirmSheet';
 
-const SignOutButton: FC<Pick<ButtonProps, 'variant'>> = ({variant}) => {
+const LogoutButton: FC<Pick<ButtonProps, 'variant'>> = ({variant}) => {
   const {t} = useTranslation();
   const {keyValueStorage} = useDevice();
   const {user} = useAccount();
@@ -52,4 +52,4 @@ const SignOutButton: FC<Pick<ButtonProps, 'variant'>> = ({variant}) => {
   );
 };
 
-export default SignOutButton;
+export default LogoutButton;
