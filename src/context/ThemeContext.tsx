@@ -14,7 +14,7 @@ import {darkTheme, lightTheme, type Theme} from '../theme/theme';
 import {useDevice} from './DeviceContext';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 interface ThemePreferenceState {
   preference: ThemePreference;

@@ -44,12 +44,7 @@ const TABS: TabDefinition[] = [
   },
 ];
 
-const PatientTabs: FC = () => (
-  <TabNavigator
-    tabs={TABS.filter(tab => tab.routeNames.every(name => SCREENS[name]))}
-    screens={SCREENS}
-  />
-);
+const PatientTabs: FC = () => <TabNavigator tabs={TABS} screens={SCREENS} />;
 
 const PatientNavigator: FC = () => (
   <ScreenStack

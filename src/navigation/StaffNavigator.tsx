@@ -44,12 +44,7 @@ const TABS: TabDefinition[] = [
   },
 ];
 
-const StaffTabs: FC = () => (
-  <TabNavigator
-    tabs={TABS.filter(tab => tab.routeNames.every(name => SCREENS[name]))}
-    screens={SCREENS}
-  />
-);
+const StaffTabs: FC = () => <TabNavigator tabs={TABS} screens={SCREENS} />;
 
 const StaffNavigator: FC = () => (
   <ScreenStack

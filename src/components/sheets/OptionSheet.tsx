@@ -5,7 +5,7 @@ import ListRow from '../ListRow';
 import BottomSheet from './BottomSheet';
 import SheetRows from './SheetRows';
 
-export interface OptionSheetProps<Value> {
+interface Props<Value> {
   isOpen: boolean;
   onClose(): void;
   title: string;
@@ -21,7 +21,7 @@ const OptionSheet = <Value,>({
   onSelect,
   renderLeading,
   ...sheetProps
-}: OptionSheetProps<Value>): ReactNode => (
+}: Props<Value>): ReactNode => (
   <BottomSheet {...sheetProps}>
     <SheetRows role="radiogroup">
       {options.map(option => {
