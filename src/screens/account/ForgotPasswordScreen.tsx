@@ -20,10 +20,11 @@ import type {ScreenProps} from '../../types/navigation';
 
 const ForgotPasswordScreen: FC<ScreenProps<'ForgotPassword'>> = ({
   navigation,
+  route,
 }) => {
   const {t} = useTranslation();
   const query = useGetMailStatus();
-  const form = useForm({defaultValues: {login: ''}});
+  const form = useForm({defaultValues: route.params});
   const codeRequest = useWrite(useRequestPasswordReset(), {
     form,
     onSuccess: (_result, {data}) => navigation.navigate('ResetPassword', data),

@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   useCompletePasswordReset,
+  useLogIn,
   useRequestPasswordReset,
 } from '../../api/generated/accounts';
 import Notice from '../../components/feedback/Notice';
@@ -14,6 +15,7 @@ import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import WriteButton from '../../components/WriteButton';
 import {useWrite} from '../../hooks/useWrite';
+import {useSessionActions} from '../../state/useSessionActions';
 import type {ScreenProps} from '../../types/navigation';
 import {MAILED_CODE_INPUT} from './mailedCodeInput';
 
@@ -22,16 +24,23 @@ const ResetPasswordScreen: FC<ScreenProps<'ResetPassword'>> = ({
   route,
 }) => {
   const {t} = useTranslation();
+  const {startSession} = useSessionActions();
   const {login} = route.params;
   const sentMessage = t('account.forgotPassword.sent', {login});
   const form = useForm({defaultValues: {code: '', newPassword: ''}});
   const codeRequest = useWrite(useRequestPasswordReset(), {
     successMessage: sentMessage,
   });
+  const authentication = useWrite(useLogIn(), {onSuccess: startSession});
   const passwordReset = useWrite(useCompletePasswordReset(), {
     form,
     successMessage: t('auth.newPassword.saved'),
-    onSuccess: () => navigation.popToTop(),
+    onSuccess: async (_result, {data}) => {
+      const credentials = {login, password: data.newPassword};
+      if (!(await authentication.submit({data: credentials}))) {
+        navigation.popToTop();
+      }
+    },
   });
 
   const submitForm = form.handleSubmit(values =>

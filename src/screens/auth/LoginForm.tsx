@@ -101,7 +101,11 @@ const LoginForm: FC<{chosenLocale?: Locale}> = ({chosenLocale}) => {
         <Button
           variant="text"
           label={t('auth.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword')}
+          onPress={() =>
+            navigation.navigate('ForgotPassword', {
+              login: form.getValues('login'),
+            })
+          }
         />
       </Column>
     </Card>

@@ -1,5 +1,5 @@
 export type AccountRoutes = {
-  ForgotPassword: undefined;
+  ForgotPassword: {login: string};
   ResetPassword: {login: string};
   RecoveryEmail: undefined;
   AddClinic: undefined;
