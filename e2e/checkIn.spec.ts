@@ -99,7 +99,7 @@ test('a rejection names the patient for a user with several memberships', async 
 }) => {
   await clinic.addMembership(staff, 'patient');
   await phone.logIn(staff, 'Patient');
-  await phone.openScreen('CheckIn', {});
+  await phone.getButton('Check in').click();
 
   await phone.updateDevice(await staff.api.get('/checkin/qr'));
 

@@ -26,9 +26,12 @@ test('a cancellation is refilled from the waiting list', async ({
   await phone.page.getByRole('checkbox', {name: 'Morning'}).click();
   await phone.getButton('Join the waiting list').click();
   await expect(phone.getButton("You're on the waiting list")).toBeVisible();
+  await phone.getButton('Back').click();
+  await phone.getTab('Visits').click();
+  await expect(phone.getButton('Any day · Morning')).toBeVisible();
   await otherPatient.api.post(`/appointments/${earlier.id}/cancel`);
   await waitForMail(email, 'A time has opened up');
-  await phone.getButton('Back').click();
+  await phone.getTab('Home').click();
 
   await phone.getButton('A time has opened up').click();
   await phone.getButton('Take this time').click();

@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import type {FC, PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import type {ClinicRead} from '../api/generated/api.schemas';
@@ -14,8 +14,8 @@ const buildMapUrl = ({lat, lng, name}: ClinicRead): string =>
     ? `maps:?ll=${lat},${lng}&q=${encodeURIComponent(name)}`
     : `geo:${lat},${lng}?q=${lat},${lng}`;
 
-/** The active clinic's address and phone, which open the phone's map and dialler. */
-const ClinicCard: FC = () => {
+/** The active clinic's address and phone, below any rows in `children`. */
+const ClinicCard: FC<PropsWithChildren> = ({children}) => {
   const {t} = useTranslation();
   const openUrl = useOpenUrl();
   const {clinic} = useMembership();
@@ -23,6 +23,7 @@ const ClinicCard: FC = () => {
 
   return (
     <RowGroup>
+      {children}
       <ListRow
         leading={<IconTile icon="map-marker-outline" />}
         title={clinic.name}

@@ -13,7 +13,7 @@ const OVERSCROLL_HEIGHT = 800;
 const Hero: FC<PropsWithChildren> = ({children}) => {
   const styles = useStyles(createStyles);
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, Boolean(children) && styles.heroWithText]}>
       <View
         style={[styles.panel, {bottom: children ? -OVERLAP : -radii.hero}]}
       />
@@ -25,6 +25,7 @@ const Hero: FC<PropsWithChildren> = ({children}) => {
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     hero: {marginTop: -spacing.lg, paddingBottom: spacing.xs},
+    heroWithText: {paddingTop: spacing.sm},
     panel: {
       position: 'absolute',
       top: -OVERSCROLL_HEIGHT,

@@ -30,6 +30,11 @@ export const home = {
   treatment: {en: 'My treatment', pt: 'Tratamento', es: 'Tratamiento'},
   family: {en: 'Family', pt: 'Família', es: 'Familia'},
   yourClinic: {en: 'Your clinic', pt: 'Sua clínica', es: 'Tu clínica'},
+  checkInHint: {
+    en: 'Scan the QR code at reception',
+    pt: 'Leia o QR code da recepção',
+    es: 'Escanea el código QR de recepción',
+  },
   pending: {
     title: {
       en: 'Needs your attention',

@@ -2,6 +2,7 @@ import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppointmentPeriod} from '../../api/generated/api.schemas';
 import {useListAppointmentsInfinite} from '../../api/generated/scheduling';
+import {useListWaitlistEntries} from '../../api/generated/waitlist';
 import {PAGED_QUERY} from '../../api/queryClient';
 import AppointmentCard from '../../components/appointments/AppointmentCard';
 import EmptyState from '../../components/feedback/EmptyState';
@@ -14,19 +15,24 @@ import PagedList from '../../components/PagedList';
 import TabStrip from '../../components/TabStrip';
 import WriteButton from '../../components/WriteButton';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import type {ScreenProps} from '../../types/navigation';
 import {capitalizeFirst} from '../../utils/text';
+import WaitlistEntries from './WaitlistEntries';
 
 const MyAppointmentsScreen: FC<ScreenProps<'MyAppointments'>> = ({
   navigation,
 }) => {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
+  const openBooking = useOpenBooking();
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
   const query = useListAppointmentsInfinite({period}, {query: PAGED_QUERY});
   const hasAppointments = Boolean(query.data?.pages[0]?.items.length);
-
-  const openBooking = (): void => navigation.navigate('BookAppointment', {});
+  const waitlistQuery = useListWaitlistEntries();
+  const waitlistEntries = waitlistQuery.data?.items ?? [];
+  useRefetchOnFocus(waitlistQuery.refetch);
 
   return (
     <Screen
@@ -44,6 +50,12 @@ const MyAppointmentsScreen: FC<ScreenProps<'MyAppointments'>> = ({
         key={period}
         query={query}
         layout="cards"
+        header={
+          period === 'upcoming' &&
+          waitlistEntries.length > 0 && (
+            <WaitlistEntries entries={waitlistEntries} />
+          )
+        }
         bottomPadding={hasAppointments ? FLOATING_BUTTON_CLEARANCE : 0}
         getSectionTitle={({start}) =>
           capitalizeFirst(formatDate(start, 'monthYear'))

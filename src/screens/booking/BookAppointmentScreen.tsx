@@ -1,4 +1,4 @@
-import {type FC, useState} from 'react';
+import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import SlotPicker from '../../components/appointments/SlotPicker';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
@@ -11,6 +11,7 @@ import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import WaitlistLink from '../../components/waitlist/WaitlistLink';
 import {useCatalog} from '../../hooks/useCatalog';
+import {useFormatter} from '../../hooks/useFormatter';
 import type {ScreenProps} from '../../types/navigation';
 import BookingButton from './BookingButton';
 import {resolveSelection} from './bookingSelection';
@@ -21,9 +22,9 @@ const BookAppointmentScreen: FC<ScreenProps<'BookAppointment'>> = ({
   route,
 }) => {
   const {t} = useTranslation();
+  const {getClinicDate} = useFormatter();
   const catalogQuery = useCatalog();
-  const [start, setStart] = useState<string | null>(null);
-  const {appointmentId} = route.params;
+  const {appointmentId, start = null} = route.params;
   const isRescheduled = appointmentId !== undefined;
   const selection =
     catalogQuery.data && resolveSelection(catalogQuery.data, route.params);
@@ -32,6 +33,9 @@ const BookAppointmentScreen: FC<ScreenProps<'BookAppointment'>> = ({
     serviceId: selection.service.id,
     appointmentId,
   };
+
+  const setStart = (slotStart: string | null): void =>
+    navigation.setParams({start: slotStart});
 
   return (
     <Screen
@@ -69,15 +73,15 @@ const BookAppointmentScreen: FC<ScreenProps<'BookAppointment'>> = ({
               <>
                 <SelectionCard
                   selection={selection}
-                  onChange={ids => {
-                    setStart(null);
-                    navigation.setParams(ids);
-                  }}
+                  onChange={ids => navigation.setParams({...ids, start: null})}
                 />
                 <ClinicTimeNotice />
                 <SlotPicker
                   key={criteria.professionalId + criteria.serviceId}
-                  criteria={criteria}
+                  criteria={{
+                    ...criteria,
+                    startDate: start && getClinicDate(start),
+                  }}
                   selectedStart={start}
                   onSelect={setStart}
                 />

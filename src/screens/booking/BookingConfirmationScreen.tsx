@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useGetPatientHome} from '../../api/generated/home';
 import {useGetAppointment} from '../../api/generated/scheduling';
 import AppointmentSummaryCard from '../../components/appointments/AppointmentSummaryCard';
 import Button from '../../components/Button';
@@ -8,8 +9,10 @@ import CardSkeleton from '../../components/feedback/CardSkeleton';
 import EmptyState from '../../components/feedback/EmptyState';
 import QueryView from '../../components/feedback/QueryView';
 import Header from '../../components/layout/Header';
+import RowGroup from '../../components/layout/RowGroup';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
+import PendingAnamnesisRow from '../../components/PendingAnamnesisRow';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import type {ScreenProps} from '../../types/navigation';
 
@@ -20,6 +23,7 @@ const BookingConfirmationScreen: FC<ScreenProps<'BookingConfirmation'>> = ({
   const openTab = useOpenTab();
   const {appointmentId, isRescheduled} = route.params;
   const query = useGetAppointment(appointmentId);
+  const pendingAnamnesis = useGetPatientHome().data?.pendingItems.anamneses[0];
 
   return (
     <Screen
@@ -47,6 +51,11 @@ const BookingConfirmationScreen: FC<ScreenProps<'BookingConfirmation'>> = ({
           skeleton={<CardSkeleton contentHeight={40} />}>
           {appointment => <AppointmentSummaryCard appointment={appointment} />}
         </QueryView>
+        {pendingAnamnesis && (
+          <RowGroup>
+            <PendingAnamnesisRow anamnesis={pendingAnamnesis} />
+          </RowGroup>
+        )}
         <ClinicCard />
       </ScrollContent>
     </Screen>

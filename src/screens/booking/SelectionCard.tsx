@@ -11,7 +11,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useServiceIcon} from '../../hooks/useServiceIcon';
 import {joinDetails} from '../../utils/text';
-import type {BookingSelection} from './bookingSelection';
+import {type BookingSelection, findProfessional} from './bookingSelection';
 
 interface Props {
   selection: BookingSelection;
@@ -74,10 +74,17 @@ const SelectionCard: FC<Props> = ({selection, onChange}) => {
           description: joinDetails(
             formatDuration(option),
             option.price && formatMoney(option.price),
+            !professional.serviceIds.includes(option.id) &&
+              findProfessional(selection, option.id)?.name,
           ),
         }))}
         value={service.id}
-        onSelect={serviceId => onChange({serviceId})}
+        onSelect={serviceId =>
+          onChange({
+            professionalId: findProfessional(selection, serviceId)?.id,
+            serviceId,
+          })
+        }
       />
     </>
   );

@@ -5,13 +5,16 @@ import ClinicCard from '../../components/ClinicCard';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
 import ClinicTimeNotice from '../../components/feedback/ClinicTimeNotice';
 import QueryView from '../../components/feedback/QueryView';
+import IconTile from '../../components/IconTile';
 import Greeting from '../../components/layout/Greeting';
 import Hero from '../../components/layout/Hero';
 import HomeHeader from '../../components/layout/HomeHeader';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import SectionHeader from '../../components/layout/SectionHeader';
+import ListRow from '../../components/ListRow';
 import Shortcuts from '../../components/Shortcuts';
+import {useOpenBooking} from '../../hooks/useOpenBooking';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {useServiceIcon} from '../../hooks/useServiceIcon';
 import type {ScreenProps} from '../../types/navigation';
@@ -23,10 +26,8 @@ const HomeScreen: FC<ScreenProps<'Home'>> = ({navigation}) => {
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const serviceIcon = useServiceIcon();
+  const openBooking = useOpenBooking();
   const query = useGetPatientHome();
-
-  const openBooking = (): void =>
-    navigation.navigate('BookAppointment', query.data?.bookingDefaults ?? {});
 
   return (
     <Screen
@@ -70,7 +71,16 @@ const HomeScreen: FC<ScreenProps<'Home'>> = ({navigation}) => {
         {query.data && <PendingItemList items={query.data.pendingItems} />}
         <ClinicTimeNotice />
         <SectionHeader title={t('home.yourClinic')} />
-        <ClinicCard />
+        <ClinicCard>
+          {query.data && !query.data.nextAppointment?.canCheckIn && (
+            <ListRow
+              leading={<IconTile icon="qrcode-scan" />}
+              title={t('appointments.checkIn')}
+              subtitle={t('home.checkInHint')}
+              onPress={() => navigation.navigate('CheckIn', {})}
+            />
+          )}
+        </ClinicCard>
       </ScrollContent>
     </Screen>
   );

@@ -6,6 +6,7 @@ import IconTile from '../../components/IconTile';
 import RowGroup from '../../components/layout/RowGroup';
 import SectionHeader from '../../components/layout/SectionHeader';
 import ListRow from '../../components/ListRow';
+import PendingAnamnesisRow from '../../components/PendingAnamnesisRow';
 import {PENDING_ITEM_STYLES} from '../../components/pendingItemStyles';
 import {useFormatter} from '../../hooks/useFormatter';
 import {joinDetails} from '../../utils/text';
@@ -42,17 +43,8 @@ const PendingItemList: FC<{items: PendingItems}> = ({items}) => {
             onPress={() => navigation.navigate('Document', {documentId: id})}
           />
         ))}
-        {items.anamneses.map(({id, answeredCount, questionCount}) => (
-          <ListRow
-            key={id}
-            leading={<IconTile {...PENDING_ITEM_STYLES.anamneses} />}
-            title={t('home.pending.anamnesis')}
-            subtitle={t('home.pending.answered', {
-              answeredCount,
-              questionCount,
-            })}
-            onPress={() => navigation.navigate('Anamnesis', {responseId: id})}
-          />
+        {items.anamneses.map(anamnesis => (
+          <PendingAnamnesisRow key={anamnesis.id} anamnesis={anamnesis} />
         ))}
         {items.quotes.map(({id, title, total}) => (
           <ListRow

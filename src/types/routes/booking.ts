@@ -7,6 +7,8 @@ export type BookingRoutes = {
     professionalId?: string;
     serviceId?: string;
     appointmentId?: string;
+    /** The selected slot. As a parameter, it outlives an expired AuthSession. */
+    start?: string | null;
   };
   BookingConfirmation: {appointmentId: string; isRescheduled: boolean};
 };
