@@ -1,5 +1,6 @@
 import {createClinic} from './support/clinic';
 import {getClinicInstant} from './support/clinicTime';
+import {waitForNotifications} from './support/deviceActions';
 import {expect, test} from './support/fixtures';
 
 test('acceptance 11: choosing Spanish translates the screens', async ({
@@ -77,12 +78,10 @@ test("logout erases the user's data from the phone", async ({
   patient,
   phone,
 }) => {
-  const appointment = await clinic.bookAppointment(
-    patient,
-    getClinicInstant(2, '14:00'),
-  );
+  await clinic.bookAppointment(patient, getClinicInstant(2, '14:00'));
   await phone.logIn(patient);
-  await phone.waitUntilStored(appointment.id);
+  await phone.waitUntilStored('Cleaning');
+  await waitForNotifications(phone, 'reminders', 2);
   await phone.getTab('Settings').click();
 
   await phone.getButton('Sign out').click();
@@ -90,5 +89,5 @@ test("logout erases the user's data from the phone", async ({
 
   await expect
     .poll(() => phone.readStorage())
-    .not.toMatch(/Ana Ribeiro|Cleaning|refreshToken/);
+    .not.toMatch(/Ana Ribeiro|Cleaning|reminder|refreshToken/);
 });
