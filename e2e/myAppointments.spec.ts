@@ -11,7 +11,7 @@ test.describe('before the cutoff', () => {
   });
 
   test('a patient confirms attendance', async ({phone}) => {
-    await phone.getButton("Confirm I'm going").click();
+    await phone.getButton('Confirm attendance').click();
 
     await expect(phone.getText('Confirmed')).toBeVisible();
   });

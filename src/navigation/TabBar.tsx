@@ -68,6 +68,7 @@ const createStyles = ({colors, tones}: Theme) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      paddingHorizontal: spacing.xs,
       borderTopWidth: 1,
       borderTopColor: colors.divider,
       backgroundColor: colors.surface,
@@ -83,7 +84,7 @@ const createStyles = ({colors, tones}: Theme) =>
       borderRadius: radii.control,
     },
     indicator: {
-      width: 56,
+      width: 52,
       height: 30,
       alignItems: 'center',
       justifyContent: 'center',

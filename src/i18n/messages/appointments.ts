@@ -38,7 +38,7 @@ export const appointments = {
   },
   checkIn: {en: 'Check in', pt: 'Fazer check-in', es: 'Registrar llegada'},
   confirm: {
-    en: "Confirm I'm going",
+    en: 'Confirm attendance',
     pt: 'Confirmar presença',
     es: 'Confirmar asistencia',
   },

@@ -51,8 +51,8 @@ export const auth = {
     label: {en: 'New password', pt: 'Nova senha', es: 'Contraseña nueva'},
     repeat: {
       en: 'Repeat the new password',
-      pt: 'Repita a nova senha',
-      es: 'Repite la contraseña',
+      pt: 'Repita a senha',
+      es: 'Repítela',
     },
     minimumLength: {
       en: 'Use at least 8 characters',

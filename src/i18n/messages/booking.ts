@@ -52,7 +52,7 @@ export const booking = {
   },
   moveTo: {
     en: 'Move to {{date}} at {{time}}',
-    pt: 'Mudar para {{date}} às {{time}}',
+    pt: 'Remarcar para {{date}} às {{time}}',
     es: 'Cambiar a {{date}} a las {{time}}',
   },
   booked: {en: "You're booked", pt: 'Consulta agendada', es: 'Cita reservada'},
@@ -64,7 +64,7 @@ export const booking = {
   confirmationHint: {
     en: 'When you arrive, scan the QR code at reception to check in.',
     pt: 'Ao chegar, leia o QR code da recepção para fazer o check-in.',
-    es: 'Al llegar, escanea el código QR de recepción para registrarte.',
+    es: 'Al llegar, escanea el código QR de recepción para registrar tu llegada.',
   },
   viewAppointments: {
     en: 'See my appointments',

@@ -111,6 +111,11 @@ export const checkin = {
       },
     },
   },
+  familyHint: {
+    en: 'To check in someone else, choose them under Family.',
+    pt: 'Para fazer o check-in de outra pessoa, escolha-a em Família.',
+    es: 'Para registrar la llegada de otra persona, elígela en Familia.',
+  },
   hints: {
     already_checked_in: {
       en: 'The team has been told of the arrival.',

@@ -24,9 +24,9 @@ export const common = {
   tomorrow: {en: 'Tomorrow', pt: 'Amanhã', es: 'Mañana'},
   yesterday: {en: 'Yesterday', pt: 'Ontem', es: 'Ayer'},
   minutes: {
-    en: '{{minutes}} min',
-    pt: '{{minutes}} min',
-    es: '{{minutes}} min',
+    en: '{{minutes}}\u00a0min',
+    pt: '{{minutes}}\u00a0min',
+    es: '{{minutes}}\u00a0min',
   },
   loadFailed: {
     en: "We couldn't load this",

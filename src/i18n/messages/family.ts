@@ -26,9 +26,9 @@ export const family = {
     },
     documents: {en: 'To sign', pt: 'Para assinar', es: 'Por firmar'},
     anamneses: {
-      en: 'Form to fill',
+      en: 'Form to fill in',
       pt: 'Anamnese pendente',
-      es: 'Formulario pendiente',
+      es: 'Historial pendiente',
     },
     quotes: {en: 'Quote', pt: 'Orçamento', es: 'Presupuesto'},
     overdueTitles: {en: 'Overdue', pt: 'Em atraso', es: 'Vencido'},

@@ -26,7 +26,7 @@ export const notifications = {
     appointment_booked: {
       en: 'Appointment booked',
       pt: 'Consulta agendada',
-      es: 'Cita agendada',
+      es: 'Cita reservada',
     },
     appointment_rescheduled: {
       en: 'Appointment moved',
@@ -50,8 +50,8 @@ export const notifications = {
     },
     anamnesis_requested: {
       en: 'Form to fill in',
-      pt: 'Formulário para preencher',
-      es: 'Formulario por completar',
+      pt: 'Anamnese para preencher',
+      es: 'Historial de salud por completar',
     },
     quote_proposed: {
       en: 'Quote to review',
@@ -125,7 +125,7 @@ export const notifications = {
     staff: {
       en: "When your own patients book, move, cancel or arrive, you'll see it here.",
       pt: 'Quando seus pacientes agendarem, remarcarem, cancelarem ou chegarem, você verá aqui.',
-      es: 'Cuando tus pacientes agenden, reprogramen, cancelen o lleguen, lo verás aquí.',
+      es: 'Cuando tus pacientes reserven, reprogramen, cancelen o lleguen, lo verás aquí.',
     },
   },
   permission: {

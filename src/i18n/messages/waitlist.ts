@@ -7,13 +7,13 @@ export const waitlist = {
   },
   earlierHint: {
     en: 'Your appointment stays as it is until you accept an earlier time.',
-    pt: 'Sua consulta continua marcada até você aceitar um horário mais cedo.',
-    es: 'Tu cita se mantiene hasta que aceptes un horario más cercano.',
+    pt: 'Sua consulta continua marcada até você aceitar um novo horário.',
+    es: 'Tu cita se mantiene hasta que aceptes un nuevo horario.',
   },
   askForEarlier: {
     en: 'Want an earlier time?',
-    pt: 'Quer um horário mais cedo?',
-    es: '¿Quieres un horario más cercano?',
+    pt: 'Quer antecipar a consulta?',
+    es: '¿Quieres adelantar tu cita?',
   },
   askForAny: {
     en: 'No time that suits you?',
@@ -48,7 +48,7 @@ export const waitlist = {
   },
   days: {
     en: 'Days that suit you',
-    pt: 'Dias que servem para você',
+    pt: 'Melhores dias para você',
     es: 'Días que te sirven',
   },
   periods: {en: 'Time of day', pt: 'Período', es: 'Franja horaria'},
@@ -113,7 +113,7 @@ export const waitlist = {
       es: 'Controles y lista de espera',
     },
     tab: {en: 'Returns', pt: 'Retornos', es: 'Controles'},
-    due: {en: 'Due now', pt: 'Já devem retornar', es: 'Ya deben volver'},
+    due: {en: 'Due now', pt: 'Para agendar agora', es: 'Para reservar ahora'},
     later: {en: 'Coming up', pt: 'Próximos', es: 'Próximos'},
     book: {
       en: 'Book the return',

@@ -1,8 +1,10 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
 import IconTile from '../../components/IconTile';
 import Header from '../../components/layout/Header';
+import Hero from '../../components/layout/Hero';
 import RowGroup from '../../components/layout/RowGroup';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -29,12 +31,19 @@ const ClinicPickerScreen: FC<ScreenProps<'ClinicPicker'>> = ({navigation}) => {
   return (
     <Screen header={<Header title={t('auth.clinicPicker.title')} />}>
       <ScrollContent refetch={refetch}>
-        {memberships.map(({id, clinic, role, patientName}) => {
+        <Hero />
+        {memberships.map(({id, clinic, role, patientName, relationship}) => {
           const isActive = id === activeMembership?.id;
           return (
             <RowGroup key={id}>
               <ListRow
-                leading={<IconTile icon={PLATFORM_ICONS[clinic.platform]} />}
+                leading={
+                  relationship && patientName ? (
+                    <Avatar name={patientName} />
+                  ) : (
+                    <IconTile icon={PLATFORM_ICONS[clinic.platform]} />
+                  )
+                }
                 title={clinic.name}
                 subtitle={joinDetails(t(`common.role.${role}`), patientName)}
                 trailing={

@@ -33,12 +33,18 @@ export const useCheckIn = (
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {id, clinicId, clinicName, patientName} = useMembership();
-  const hasOtherMembership = useAccount().memberships.some(
+  const otherMemberships = useAccount().memberships.filter(
     membership => membership.clinicId === clinicId && membership.id !== id,
   );
 
   const addPatientName = (message: string): string =>
-    hasOtherMembership ? `${patientName}: ${message}` : message;
+    otherMemberships.length > 0 ? `${patientName}: ${message}` : message;
+
+  const getHint = (code: CheckInRejection['code']): string =>
+    code === 'no_appointment_today' &&
+    otherMemberships.some(({role}) => role === 'patient')
+      ? t('checkin.familyHint')
+      : t(`checkin.hints.${code}`, {clinic: clinicName});
 
   return useWrite(useCheckInPatient(), {
     successMessage: addPatientName(t('checkin.success')),
@@ -50,7 +56,7 @@ export const useCheckIn = (
           onRejection({
             code,
             title: addPatientName(message),
-            hint: t(`checkin.hints.${code}`, {clinic: clinicName}),
+            hint: getHint(code),
             request: data,
           }),
       ]),

@@ -38,18 +38,17 @@ const FamilyMemberCard: FC<Props> = ({member, isActive, onPress}) => {
         <Column fills>
           <AppText variant="heading">{patientName}</AppText>
           <AppText color="secondaryText">
-            {t(
-              relationship
-                ? `family.relationship.${relationship}`
-                : 'family.self',
+            {joinDetails(
+              t(
+                relationship
+                  ? `family.relationship.${relationship}`
+                  : 'family.self',
+              ),
+              isActive && t('family.active'),
             )}
           </AppText>
         </Column>
-        {isActive ? (
-          <Pill tone="success" icon="check" label={t('family.active')} />
-        ) : (
-          <Icon name="swap-horizontal" />
-        )}
+        <Icon name={isActive ? 'check-circle' : 'swap-horizontal'} />
       </Row>
       <Divider bold />
       {nextAppointment ? (

@@ -9,9 +9,11 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import {usePreferenceLabels} from '../../components/waitlist/usePreferenceLabels';
 import {useWaitlistEntry} from '../../components/waitlist/useWaitlistEntry';
 import WriteButton from '../../components/WriteButton';
+import {useCatalog} from '../../hooks/useCatalog';
 import {useWrite} from '../../hooks/useWrite';
 import type {ScreenProps} from '../../types/navigation';
-import {DAY_PERIODS} from '../../utils/dayPeriods';
+import {DAY_PERIODS, type DayPeriod} from '../../utils/dayPeriods';
+import {joinDetails} from '../../utils/text';
 import LeaveWaitlistButton from './LeaveWaitlistButton';
 import PreferenceCard from './PreferenceCard';
 
@@ -24,8 +26,13 @@ const JoinWaitlistScreen: FC<ScreenProps<'JoinWaitlist'>> = ({
   const {t} = useTranslation();
   const {getWeekdayLabel} = usePreferenceLabels();
   const entry = useWaitlistEntry(route.params);
-  const [weekdays, setWeekdays] = useState(entry?.weekdays ?? []);
-  const [periods, setPeriods] = useState(entry?.periods ?? []);
+  // Undefined until edited, because `entry` can load after the first render.
+  const [editedWeekdays, setWeekdays] = useState<number[]>();
+  const [editedPeriods, setPeriods] = useState<DayPeriod[]>();
+  const weekdays = editedWeekdays ?? entry?.weekdays ?? [];
+  const periods = editedPeriods ?? entry?.periods ?? [];
+  const catalog = useCatalog().data;
+  const {professionalId, serviceId, appointmentId} = route.params;
   const joining = useWrite(useJoinWaitlist(), {
     successMessage: t('waitlist.joined'),
     onSuccess: () => navigation.goBack(),
@@ -49,6 +56,10 @@ const JoinWaitlistScreen: FC<ScreenProps<'JoinWaitlist'>> = ({
         <Notice
           tone="primary"
           icon="bell-ring-outline"
+          title={joinDetails(
+            catalog?.services.find(({id}) => id === serviceId)?.name,
+            catalog?.professionals.find(({id}) => id === professionalId)?.name,
+          )}
           message={t('waitlist.hint')}
         />
         <PreferenceCard
@@ -71,7 +82,7 @@ const JoinWaitlistScreen: FC<ScreenProps<'JoinWaitlist'>> = ({
           values={periods}
           onChange={setPeriods}
         />
-        {route.params.appointmentId ? (
+        {appointmentId ? (
           <AppText color="secondaryText" isCentered>
             {t('waitlist.earlierHint')}
           </AppText>

@@ -33,7 +33,9 @@ const RecallsScreen: FC<ScreenProps<'Recalls'>> = ({navigation}) => {
   return (
     <Screen
       header={<Header title={t('waitlist.recalls.title')} />}
-      dataUpdatedAt={recallQuery.dataUpdatedAt}>
+      dataUpdatedAt={
+        (tab === 'recalls' ? recallQuery : entryQuery).dataUpdatedAt
+      }>
       <TabStrip
         tabs={[
           {value: 'recalls', label: t('waitlist.recalls.tab')},
