@@ -1,4 +1,5 @@
 import {type FC, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import type {PatientRead} from '../../api/generated/api.schemas';
 import PatientTitleList from '../../components/billing/PatientTitleList';
 import PatientDocumentList from '../../components/documents/PatientDocumentList';
@@ -14,8 +15,14 @@ import SectionChips from './SectionChips';
 import type {Section, SectionProps} from './sections';
 import TimelineSection from './TimelineSection';
 
+/** Below this height, the shortcuts would push a section's chip under its floating button. */
+const MIN_FULL_HEADER_HEIGHT = 640;
+
 const RecordSections: FC<{details: PatientRead}> = ({details}) => {
   const [section, setSection] = useState<Section>('timeline');
+  const {height, fontScale} = useWindowDimensions();
+  const hasShortcuts =
+    section === 'timeline' || height / fontScale >= MIN_FULL_HEADER_HEIGHT;
   const patient = {id: details.id, name: details.name};
   const props: SectionProps = {
     patient,
@@ -26,7 +33,7 @@ const RecordSections: FC<{details: PatientRead}> = ({details}) => {
         {details.archivedAt ? (
           <ArchivedCard patientId={patient.id} />
         ) : (
-          <RecordShortcuts patient={patient} />
+          hasShortcuts && <RecordShortcuts patient={patient} />
         )}
         <SectionChips value={section} onChange={setSection} />
       </>
