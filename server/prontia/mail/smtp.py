@@ -26,11 +26,11 @@ def send_mail(mail: QueuedMail) -> None:
 
 
 def build_message(mail: QueuedMail, sender_address: str) -> EmailMessage:
-    sender = Address(_collapse_whitespace(mail.sender_name), addr_spec=sender_address)
+    sender = Address(_sanitize_header_text(mail.sender_name), addr_spec=sender_address)
     message = EmailMessage()
     message["From"] = sender
     message["To"] = mail.recipient
-    message["Subject"] = _collapse_whitespace(mail.subject)
+    message["Subject"] = _sanitize_header_text(mail.subject)
     message["Date"] = mail.created_at
     # The same id on every attempt lets a mailbox drop a duplicate.
     message["Message-ID"] = f"<{mail.id}@{sender.domain}>"
@@ -40,8 +40,9 @@ def build_message(mail: QueuedMail, sender_address: str) -> EmailMessage:
     return message
 
 
-def _collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
+def _sanitize_header_text(text: str) -> str:
+    # EmailMessage decodes an RFC 2047 encoded word ("=?…?="), which can hold a line break.
+    return " ".join(text.split()).replace("=?", "= ?")
 
 
 def _open_connection(settings: Settings) -> smtplib.SMTP:

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from email import message_from_bytes
 from unittest.mock import patch
 
 import pytest
@@ -61,3 +62,12 @@ def test_clinic_name_stays_text_in_header():
     [sender] = build_message(mail, "prontia@example.com")["From"].addresses
 
     assert sender.addr_spec == "prontia@example.com"
+
+
+@pytest.mark.parametrize("field", ["sender_name", "subject"])
+def test_encoded_word_in_text_adds_no_header(field):
+    mail = build_mail(**{field: "=?utf-8?q?Aurora=0ABcc:_y@example.com?="})
+
+    content = build_message(mail, "prontia@example.com").as_bytes()
+
+    assert message_from_bytes(content)["Bcc"] is None
