@@ -32,6 +32,7 @@ _IS_TIME_BOOKED = (
         Appointment.start > SlotOffer.start - MAX_APPOINTMENT_DURATION,
         Appointment.start < SlotOffer.end,
         Appointment.end > SlotOffer.start,
+        col(Appointment.id).is_distinct_from(WaitlistEntry.appointment_id),
         IS_APPOINTMENT_ACTIVE,
     )
     .exists()

@@ -86,6 +86,16 @@ def test_slot_after_own_appointment_is_not_offered(clinic, patient):
     assert list_offers(patient) == []
 
 
+def test_slot_that_overlaps_own_appointment_is_offered(database, clinic, patient, staff):
+    block = create_block(staff, DEFAULT_START, "2027-03-03T10:30:00-03:00")
+    request_earlier_time(patient, clinic, "2027-03-03T10:30:00-03:00")
+    staff.delete(f"/blocks/{block['id']}")
+
+    database.run_operation(offer_freed_slots)
+
+    assert [offer["start"] for offer in list_offers(patient)] == [FREED_START]
+
+
 def test_slot_within_one_hour_is_not_offered(clinic, patient, clock):
     send_join(patient, clinic)
     clock.shift(timedelta(minutes=1))
