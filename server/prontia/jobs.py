@@ -8,12 +8,15 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.accounts.authentication import delete_expired_auth_sessions
+from prontia.accounts.link_codes import delete_expired_link_codes
+from prontia.accounts.mailed_codes import delete_expired_mailed_codes
 from prontia.accounts.throttle import delete_expired_attempts
 from prontia.billing.reminders import notify_due_titles
 from prontia.clock import get_now
 from prontia.database import SessionFactory
 from prontia.flow.no_shows import mark_no_shows
 from prontia.mail.sending import delete_expired_mail, send_queued_mail
+from prontia.notifications.retention import delete_expired_notifications
 from prontia.waitlist.matching import offer_freed_slots
 from prontia.waitlist.recalls import delete_fulfilled_recalls
 
@@ -22,7 +25,10 @@ Job = Callable[[AsyncSession], Awaitable[None]]
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_attempts: timedelta(hours=1),
     delete_expired_auth_sessions: timedelta(hours=1),
+    delete_expired_link_codes: timedelta(hours=1),
     delete_expired_mail: timedelta(hours=1),
+    delete_expired_mailed_codes: timedelta(hours=1),
+    delete_expired_notifications: timedelta(hours=1),
     delete_fulfilled_recalls: timedelta(hours=1),
     mark_no_shows: timedelta(seconds=30),
     notify_due_titles: timedelta(minutes=30),

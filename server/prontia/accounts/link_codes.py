@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlmodel import select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.accounts.codes import generate_code, hash_code
@@ -52,3 +52,7 @@ async def redeem_link_code(session: AsyncSession, user: User, code: str) -> None
         actor = Actor(clinic_id=link_code.clinic_id, user_id=user.id, user_name=user.display_name)
         membership_input = MembershipInput.model_validate(link_code.membership_input)
         await add_membership(session, actor, user, membership_input)
+
+
+async def delete_expired_link_codes(session: AsyncSession) -> None:
+    await session.exec(delete(LinkCode).where(col(LinkCode.expires_at) <= get_now()))

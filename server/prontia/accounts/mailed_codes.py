@@ -85,3 +85,7 @@ async def consume_code(
     user, mailed_code = row
     await session.delete(mailed_code)
     return user, mailed_code.email
+
+
+async def delete_expired_mailed_codes(session: AsyncSession) -> None:
+    await session.exec(delete(MailedCode).where(col(MailedCode.expires_at) <= get_now()))
