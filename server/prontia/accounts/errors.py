@@ -36,6 +36,12 @@ class MembershipExistsError(ConflictError):
     message = "The user already has this membership"
 
 
+class BlockedAccountSharingError(ConflictError):
+    code = "blocked_account_sharing"
+    message = "login '{login}' cannot join another clinic until its own clinic unblocks it"
+    is_published = False
+
+
 class IncorrectPasswordError(InvalidInputError):
     code = "incorrect_password"
     message = "{field}: incorrect password"

@@ -3,9 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from dateutil.relativedelta import relativedelta
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,12 +19,9 @@ from prontia.accounts.schemas import MembershipInput
 from prontia.audit.models import AuditAction, AuditEntity
 from prontia.audit.service import record_event
 from prontia.clinics.models import Professional
-from prontia.clinics.service import get_clinic
-from prontia.clock import get_today
 from prontia.database import acquire_lock
 from prontia.errors import InvalidInputError
-from prontia.patients.age import ADULT_AGE
-from prontia.patients.models import Patient
+from prontia.patients.age import is_minor_patient
 from prontia.queries import get_row, lock_row, select_in_scope
 from prontia.scope import Actor, Role
 
@@ -91,17 +86,8 @@ async def check_age_limit(
     """Access that ends at adulthood needs a birth date, or else it would never end."""
     if not membership_input.ends_at_adulthood or membership_input.patient_id is None:
         return
-    patient = await get_row(session, actor, Patient, membership_input.patient_id)
-    clinic = await get_clinic(session, actor)
-    if not is_minor(patient, ZoneInfo(clinic.timezone)):
+    if not await is_minor_patient(session, actor, membership_input.patient_id):
         raise NotMinorError("endsAtAdulthood")
-
-
-def is_minor(patient: Patient, timezone: ZoneInfo) -> bool:
-    if patient.birth_date is None:
-        return False
-    age: int = relativedelta(get_today(timezone), patient.birth_date).years
-    return age < ADULT_AGE
 
 
 @asynccontextmanager

@@ -16,6 +16,7 @@ from prontia.console.forms import Form
 from prontia.console.pages.letters import deliver_credentials
 from prontia.console.pages.memberships import read_membership_input
 from prontia.console.pages.professionals import get_professional_names
+from prontia.patients.age import is_minor
 from prontia.patients.models import Patient
 
 router = APIRouter(prefix="/access")
@@ -31,7 +32,7 @@ async def show_access_form(
 ) -> Response:
     form = Form.from_values(login=login)
     patient = await context.get_optional_row(Patient, patient_id)
-    if patient and memberships.is_minor(patient, context.scope.timezone):
+    if patient and is_minor(patient, context.scope.timezone):
         form.set_defaults(relationship=Relationship.CHILD, ends_at_adulthood=True)
     elif patient and method == "account":
         suggested_login = await suggest_login(context.session, patient.name)
