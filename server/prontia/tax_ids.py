@@ -49,6 +49,10 @@ def format_tax_id(tax_id: str) -> str:
     return _CNPJ_PATTERN.sub(r"\1.\2.\3/\4-\5", tax_id)
 
 
+def format_party(name: str, tax_id: str | None) -> str:
+    return f"{name} · {format_tax_id(tax_id)}" if tax_id else name
+
+
 def _remove_punctuation(text: str) -> str:
     return re.sub(r"[\s./-]", "", text).upper()
 

@@ -1,10 +1,11 @@
 """Counts of the work that waits for a clinic's staff."""
 
-from sqlmodel import col, func, select
+from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.agenda.schemas import TodayCountsRead
-from prontia.documents.models import Document, DocumentStatus
+from prontia.documents.access import IS_AWAITING_SIGNATURE
+from prontia.documents.models import Document
 from prontia.queries import build_scope_condition
 from prontia.scope import ClinicScope
 from prontia.waitlist.recalls import count_due_recalls
@@ -19,8 +20,6 @@ async def get_today_counts(session: AsyncSession, scope: ClinicScope) -> TodayCo
 
 async def _count_pending_signatures(session: AsyncSession, scope: ClinicScope) -> int:
     statement = select(func.count()).where(
-        build_scope_condition(scope, Document),
-        Document.status == DocumentStatus.PENDING_SIGNATURE,
-        col(Document.withdrawn_at).is_(None),
+        build_scope_condition(scope, Document), IS_AWAITING_SIGNATURE
     )
     return (await session.exec(statement)).one()

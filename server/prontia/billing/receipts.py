@@ -14,7 +14,7 @@ from prontia.patients.models import Patient
 from prontia.pdf.content import FieldTable, Letterhead, PdfContent, Text
 from prontia.queries import get_row
 from prontia.scope import Actor
-from prontia.tax_ids import format_tax_id
+from prontia.tax_ids import format_party
 
 PAYMENT_METHOD_NAMES = {
     PaymentMethod.PIX: Message(en="Pix", pt="Pix", es="Pix"),
@@ -64,7 +64,7 @@ async def load_receipt(session: AsyncSession, actor: Actor, payment_id: UUID) ->
         patient=patient.name,
     )
     fields = [
-        (_PATIENT, _describe_party(patient.name, patient.tax_id)),
+        (_PATIENT, format_party(patient.name, patient.tax_id)),
         (_PROVIDER, await _describe_sole_issuer(session, clinic)),
         *_list_payment_fields(payment, title, locale),
         (_RECEIVER, receiver.display_name),
@@ -105,8 +105,4 @@ async def _describe_sole_issuer(session: AsyncSession, clinic: Clinic) -> str | 
     """A title names no issuer, so a clinic that has several is identified by its letterhead."""
     statement = select(Issuer).where(Issuer.clinic_id == clinic.id, Issuer.active)
     issuers = (await session.exec(statement)).all()
-    return _describe_party(issuers[0].legal_name, issuers[0].tax_id) if len(issuers) == 1 else None
-
-
-def _describe_party(name: str, tax_id: str | None) -> str:
-    return f"{name} · {format_tax_id(tax_id)}" if tax_id else name
+    return format_party(issuers[0].legal_name, issuers[0].tax_id) if len(issuers) == 1 else None

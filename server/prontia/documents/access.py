@@ -14,6 +14,9 @@ from prontia.queries import select_in_scope
 from prontia.scope import Actor, ClinicScope
 
 IS_NOT_WITHDRAWN = col(Document.withdrawn_at).is_(None)
+IS_AWAITING_SIGNATURE = (
+    col(Document.status) == DocumentStatus.PENDING_SIGNATURE
+) & IS_NOT_WITHDRAWN
 
 
 def select_documents(scope: ClinicScope) -> SelectOfScalar[Document]:

@@ -19,7 +19,7 @@ from prontia.documents.snapshots import Snapshot, load_snapshot
 from prontia.i18n import Locale, Message, format_long_date
 from prontia.pdf.content import FieldTable, Letterhead, PdfContent, SignatureLine, SignatureRow
 from prontia.pdf.rendering import render_pdf
-from prontia.tax_ids import format_tax_id
+from prontia.tax_ids import format_party
 
 _PATIENT = Message(en="Patient", pt="Paciente", es="Paciente")
 _ISSUER = Message(en="Issuer", pt="Emitente", es="Emisor")
@@ -66,18 +66,15 @@ def _build_summary_table(clinic: Clinic, document: Document, snapshot: Snapshot)
     issued_at = document.released_at or document.created_at
     issue_date = get_local_date(issued_at, ZoneInfo(clinic.timezone))
     author = " · ".join(filter(None, [document.author_name, document.author_council_number]))
+    issuer = snapshot.issuer_name and format_party(snapshot.issuer_name, snapshot.issuer_tax_id)
     rows = [
-        (_PATIENT, _describe_party(snapshot.patient_name, snapshot.patient_tax_id)),
-        (_ISSUER, _describe_party(snapshot.issuer_name, snapshot.issuer_tax_id)),
+        (_PATIENT, format_party(snapshot.patient_name, snapshot.patient_tax_id)),
+        (_ISSUER, issuer),
         (_AUTHOR, None if document.type in SIGNABLE_TYPES else author),
         (_DATE, format_long_date(issue_date, clinic.locale)),
         (_WITHDRAWN, document.withdrawal_reason),
     ]
     return FieldTable([(label.translate(clinic.locale), value) for label, value in rows])
-
-
-def _describe_party(name: str | None, tax_id: str | None) -> str | None:
-    return f"{name} · {format_tax_id(tax_id)}" if tax_id else name
 
 
 async def _build_signature_row(
