@@ -113,3 +113,9 @@ def test_locale_chosen_at_login_replaces_saved_locale(patient):
     patient.patch("/me", {"locale": "en"})
 
     assert patient.send_login(locale="es").json()["user"]["locale"] == "es"
+
+
+def test_login_reports_saved_biometric_preference(patient):
+    patient.patch("/me", {"biometricEnabled": True})
+
+    assert patient.send_login().json()["user"]["biometricEnabled"] is True

@@ -51,6 +51,13 @@ def test_password_outside_length_limits_is_rejected(patient, new_password):
     assert get_error(response) == (422, "invalid_password")
 
 
+@pytest.mark.parametrize("new_password", ["a" * 8, "é" * 36])
+def test_password_at_length_limits_is_accepted(patient, new_password):
+    send_password_change(patient, newPassword=new_password)
+
+    assert patient.send_login(password=new_password).status_code == 200
+
+
 @pytest.mark.parametrize("path", ["/appointments", "/me"])
 def test_temporary_password_allows_no_other_route(patient_with_temporary_password, path):
     response = patient_with_temporary_password.get(path)

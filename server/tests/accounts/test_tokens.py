@@ -3,7 +3,9 @@ from datetime import timedelta
 
 import pytest
 
+from prontia.accounts.models import User
 from prontia.accounts.tokens import TokenKind, decode_token
+from tests.support.responses import get_error
 
 
 def send_refresh(client, refresh_token):
@@ -58,3 +60,9 @@ def test_logout_takes_effect_on_next_request(client, patient):
     client.post("/auth/logout", json={"refreshToken": patient.refresh_token})
 
     assert patient.get("/appointments").status_code == 401
+
+
+def test_blocked_account_cannot_refresh(client, database, patient):
+    database.update_row(User, patient.user_id, is_blocked=True)
+
+    assert get_error(send_refresh(client, patient.refresh_token)) == (403, "account_blocked")

@@ -6,7 +6,7 @@ import pytest
 from prontia.attachments.models import AttachmentContent
 from prontia.audit.models import AuditEvent
 from tests.support.appointments import book_appointment
-from tests.support.attachments import encode_image, send_upload, upload_attachment
+from tests.support.attachments import encode_photo, send_upload, upload_attachment
 from tests.support.responses import get_error, get_item_values
 
 READ_SUFFIXES = ["", "/image", "/thumbnail"]
@@ -69,7 +69,7 @@ def test_same_id_with_another_file_is_a_conflict(staff, patient):
     request_id = str(uuid4())
     upload_attachment(staff, patient, id=request_id)
 
-    response = send_upload(staff, patient, encode_image(image_format="PNG"), id=request_id)
+    response = send_upload(staff, patient, encode_photo("PNG"), id=request_id)
 
     assert get_error(response) == (409, "id_conflict")
 

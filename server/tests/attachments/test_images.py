@@ -3,7 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
-from tests.support.attachments import encode_image, send_upload, upload_attachment
+from tests.support.attachments import encode_photo, send_upload, upload_attachment
+from tests.support.images import encode_image
 from tests.support.responses import get_error
 
 
@@ -35,7 +36,7 @@ def test_accepted_format_is_stored_as_jpeg(download_upload, image_format, mode):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"%PDF-1.7", b"<svg></svg>", encode_image(image_format="GIF"), encode_image()[:-40]],
+    [b"", b"%PDF-1.7", b"<svg></svg>", encode_photo("GIF"), encode_photo()[:-40]],
     ids=["empty", "pdf", "svg", "gif", "truncated"],
 )
 def test_other_content_is_rejected_whatever_its_declared_type(staff, patient, content):
@@ -62,14 +63,14 @@ def test_orientation_is_applied(download_upload):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
 
-    assert decode_image(download_upload(encode_image(exif=exif))).size == (60, 80)
+    assert decode_image(download_upload(encode_photo(exif=exif))).size == (60, 80)
 
 
 @pytest.mark.parametrize("path_field", ["imagePath", "thumbnailPath"])
 def test_metadata_is_removed(download_upload, path_field):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (23.0, 33.0, 41.0)}
-    content = encode_image(exif=exif, comment="Rua Augusta", xmp=b"Rua Augusta")
+    content = encode_photo(exif=exif, comment="Rua Augusta", xmp=b"Rua Augusta")
 
     stored_content = download_upload(content, path_field)
 
@@ -80,7 +81,7 @@ def test_metadata_is_removed(download_upload, path_field):
 def test_color_profile_is_kept(download_upload):
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
 
-    image = decode_image(download_upload(encode_image(icc_profile=profile)))
+    image = decode_image(download_upload(encode_photo(icc_profile=profile)))
 
     assert image.info["icc_profile"] == profile
 
@@ -101,6 +102,6 @@ def test_transparency_becomes_white(download_upload):
     ("path_field", "expected_size"), [("imagePath", (4096, 256)), ("thumbnailPath", (360, 360))]
 )
 def test_large_image_is_scaled_down(download_upload, path_field, expected_size):
-    content = encode_image(Image.new("RGB", (8192, 512)))
+    content = encode_image(Image.new("RGB", (8192, 512)), "JPEG")
 
     assert decode_image(download_upload(content, path_field)).size == expected_size

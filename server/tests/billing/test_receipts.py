@@ -1,15 +1,13 @@
-from io import BytesIO
-
 import pytest
-from pypdf import PdfReader
 
 from tests.support.billing import create_title, pay_title, send_reversal
+from tests.support.documents import extract_page_texts
 from tests.support.responses import get_error
 
 
 def read_receipt(member, payment):
-    [page] = PdfReader(BytesIO(member.get(payment["receiptPath"]).content)).pages
-    return " ".join(page.extract_text().split())
+    [page_text] = extract_page_texts(member.get(payment["receiptPath"]).content)
+    return page_text
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ import pytest
 
 from prontia.clinics.models import Clinic
 from prontia.notifications.models import Notification
-from prontia.scheduling.models import Appointment
+from prontia.scheduling.models import Appointment, generate_check_in_code
 from tests.support.appointments import book_appointment
 from tests.support.responses import get_error
 
@@ -143,6 +143,13 @@ def test_only_chosen_appointment_is_checked_in(patient, appointment, later_appoi
 
     assert get_status(patient, later_appointment) == "checked_in"
     assert get_status(patient, appointment) == "scheduled"
+
+
+def test_code_has_six_characters_without_look_alikes():
+    codes = [generate_check_in_code() for _ in range(200)]
+
+    assert {len(code) for code in codes} == {6}
+    assert set("".join(codes)) & set("0O1IL") == set()
 
 
 @pytest.mark.parametrize("code", ["AC3K7M", "ac3k7m", " ac3 K7m "])

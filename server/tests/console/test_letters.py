@@ -4,23 +4,18 @@ from uuid import uuid4
 import pytest
 
 from prontia.accounts.models import Membership
-from prontia.config import get_settings
-from prontia.mail.models import QueuedMail
 from tests.support.console import get_alert, get_text, list_printed_secrets, list_row_titles
-
-
-def register_patient(member, name, **fields):
-    return member.post("/patients", {"name": name} | fields).json()["id"]
+from tests.support.patients import create_patient
 
 
 def test_batch_lists_only_patients_without_a_login(console, manager, patient):
-    register_patient(manager, "João da Silva")
+    create_patient(manager, "João da Silva")
 
     assert list_row_titles(console.open_page("letters")) == ["João da Silva"]
 
 
 def test_letter_logs_in_as_its_patient(client, console, manager):
-    patient_id = register_patient(manager, "João da Silva")
+    patient_id = create_patient(manager)["id"]
     letter = console.submit_form("letters", {"patientIds": [patient_id]})
     login, password = list_printed_secrets(letter)
 
@@ -30,7 +25,7 @@ def test_letter_logs_in_as_its_patient(client, console, manager):
 
 
 def test_letter_is_in_the_clinics_language(console, manager):
-    patient_id = register_patient(manager, "João da Silva")
+    patient_id = create_patient(manager)["id"]
 
     letter = console.submit_form("letters", {"patientIds": [patient_id]})
 
@@ -42,7 +37,7 @@ def test_letter_is_in_the_clinics_language(console, manager):
     [("Conceição da Silva D'Ávila", "conceicao.davila"), ("Iara", "iara"), ("王芳", "paciente")],
 )
 def test_namesakes_get_distinct_logins_from_their_name(console, manager, name, expected):
-    patient_ids = [register_patient(manager, name), register_patient(manager, name)]
+    patient_ids = [create_patient(manager, name)["id"], create_patient(manager, name)["id"]]
 
     letters = console.submit_form("letters", {"patientIds": patient_ids})
 
@@ -58,7 +53,7 @@ def test_repeated_batch_creates_no_second_login(database, console, patient):
 
 
 def test_batch_ignores_patients_of_another_clinic(database, console, other_clinic_manager):
-    patient_id = register_patient(other_clinic_manager, "João da Silva")
+    patient_id = create_patient(other_clinic_manager, "João da Silva")["id"]
 
     console.submit_form("letters", {"patientIds": [patient_id]})
 
@@ -75,26 +70,19 @@ def test_batch_above_the_limit_is_rejected(console):
     assert console.submit_form("letters", {"patientIds": patient_ids}).status_code == 422
 
 
-@pytest.fixture
-def email(monkeypatch):
-    """An unused address, with mail enabled. No job runs in tests, so nothing is sent."""
-    monkeypatch.setattr(get_settings(), "smtp_host", "smtp.invalid")
-    return f"{uuid4()}@example.com"
-
-
-def test_credentials_are_mailed_on_request(database, console, manager, email):
-    patient_id = register_patient(manager, "João da Silva", email=email)
+def test_credentials_are_mailed_on_request(console, manager, mailbox):
+    patient_id = create_patient(manager, email=mailbox.address)["id"]
 
     letter = console.submit_form("letters", {"patientIds": [patient_id], "sendsMail": "True"})
 
     _login, password = list_printed_secrets(letter)
-    [mail] = database.list_rows(QueuedMail, recipient=email)
+    [mail] = mailbox.list_mail()
     assert f"Senha provisória: {password}" in mail.paragraphs
 
 
-def test_credentials_are_not_mailed_by_default(database, console, manager, email):
-    patient_id = register_patient(manager, "João da Silva", email=email)
+def test_credentials_are_not_mailed_by_default(console, manager, mailbox):
+    patient_id = create_patient(manager, email=mailbox.address)["id"]
 
     console.submit_form("letters", {"patientIds": [patient_id]})
 
-    assert database.list_rows(QueuedMail, recipient=email) == []
+    assert mailbox.list_mail() == []

@@ -52,6 +52,12 @@ def test_evidence_names_the_location(
     assert expected_text in fetch_page_texts(patient, contract)[-1]
 
 
+def test_evidence_includes_the_time_of_the_device(patient, contract):
+    send_signature(patient, contract, time="2020-01-01T10:00:00-03:00")
+
+    assert "Relógio do aparelho 01/01/2020, 10:00:00" in fetch_page_texts(patient, contract)[-1]
+
+
 def test_prescription_ends_with_a_line_for_the_prescriber(clinician, patient):
     medicines = [{"name": "Amoxicilina", "dose": "500 mg", "directions": "A cada 8 horas."}]
     document = issue_document(clinician, patient, "prescription", body=None, medicines=medicines)

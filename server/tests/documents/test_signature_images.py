@@ -1,7 +1,8 @@
 import pytest
 from PIL import Image, ImageDraw
 
-from tests.support.documents import draw_signature, encode_image, fetch_document, send_signature
+from tests.support.documents import draw_signature, fetch_document, send_signature
+from tests.support.images import encode_image
 from tests.support.responses import get_error
 
 BACKGROUNDS = ["#0000", "#fff0", "white"]

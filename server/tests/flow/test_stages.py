@@ -107,6 +107,17 @@ def test_late_arrival_to_taken_time_is_rejected(
     assert get_error(response) == (409, "slot_unavailable")
 
 
+def test_late_arrival_of_patient_booked_elsewhere_is_rejected(
+    database, clinic, patient, staff, appointment
+):
+    database.update_row(Appointment, appointment["id"], status="no_show")
+    book_appointment(patient, clinic, professionalId=clinic.professional_ids[1])
+
+    response = send_status(staff, appointment, "checked_in", "no_show")
+
+    assert get_error(response) == (409, "patient_unavailable")
+
+
 def test_move_is_audited(database, staff, appointment):
     send_status(staff, appointment, "in_room")
 

@@ -1,12 +1,11 @@
 from datetime import date, timedelta
 from functools import partial
-from io import BytesIO
 
 import pytest
-from pypdf import PdfReader
 
 from prontia.notifications.models import Notification
 from prontia.patients.models import Patient
+from tests.support.documents import extract_page_texts
 from tests.support.plans import XRAY, create_plan, get_plan, send_action, send_decision, send_edit
 from tests.support.responses import get_error, send_concurrently
 
@@ -40,7 +39,7 @@ def test_quote_document_lists_items_and_total(patient, proposed_plan):
 def test_quote_pdf_shows_total(patient, proposed_plan):
     content = patient.get(get_quote_path(proposed_plan, "/pdf")).content
 
-    assert "250,50" in PdfReader(BytesIO(content)).pages[0].extract_text()
+    assert "250,50" in extract_page_texts(content)[0]
 
 
 def test_description_stays_on_its_item_line(staff, appointment):

@@ -92,6 +92,16 @@ def test_reschedule_to_taken_slot_is_rejected(clinic, other_patient, staff, appo
     assert get_error(response) == (409, "slot_unavailable")
 
 
+def test_reschedule_onto_patients_other_appointment_is_rejected(
+    clinic, patient, staff, appointment
+):
+    book_appointment(patient, clinic, NEW_START["start"], professionalId=clinic.professional_ids[1])
+
+    response = send_action(staff, appointment, "reschedule", NEW_START)
+
+    assert get_error(response) == (409, "patient_unavailable")
+
+
 def test_repeated_reschedule_into_cutoff_succeeds(patient, appointment):
     request = {"start": "2027-03-01T15:00:00-03:00"}
     send_action(patient, appointment, "reschedule", request)

@@ -3,6 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from prontia.scheduling.models import Appointment
 from tests.support.appointments import book_appointment, create_block, send_booking
 from tests.support.clinic import create_clinic
 from tests.support.responses import get_error, get_item_values
@@ -63,9 +64,10 @@ def test_slot_overlapping_own_appointment_is_omitted(clinic, patient):
     assert list_slot_times(patient, clinic) == ["08:00", "09:00", "11:00", *AFTERNOON]
 
 
-def test_cancelled_appointment_frees_its_slot(clinic, patient):
+@pytest.mark.parametrize("status", ["cancelled", "no_show"])
+def test_inactive_appointment_frees_its_slot(database, clinic, patient, status):
     appointment = book_appointment(patient, clinic)
-    patient.post(f"/appointments/{appointment['id']}/cancel")
+    database.update_row(Appointment, appointment["id"], status=status)
 
     assert "10:00" in list_slot_times(patient, clinic)
 

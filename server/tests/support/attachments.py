@@ -1,19 +1,17 @@
-from io import BytesIO
-
 from PIL import Image
 
+from tests.support.images import encode_image
 
-def encode_image(image=None, image_format="JPEG", **options):
-    output = BytesIO()
-    (image or Image.new("RGB", (80, 60), "teal")).save(output, image_format, **options)
-    return output.getvalue()
+
+def encode_photo(image_format="JPEG", **options):
+    return encode_image(Image.new("RGB", (80, 60), "teal"), image_format, **options)
 
 
 def send_upload(member, patient, content=None, **fields):
     return member.post(
         "/attachments",
         data={"patientId": patient.patient_id, "label": "before"} | fields,
-        files={"file": ("photo.jpg", encode_image() if content is None else content, "image/jpeg")},
+        files={"file": ("photo.jpg", encode_photo() if content is None else content, "image/jpeg")},
     )
 
 

@@ -3,14 +3,10 @@ from io import BytesIO
 from PIL import Image, ImageDraw
 from pypdf import PdfReader
 
+from tests.support.images import encode_image
+
 AT_CLINIC = {"lat": -23.5614, "lng": -46.6559, "accuracy": 12}
 STROKE_POINTS = [(40, 150), (120, 40), (180, 160), (260, 60), (420, 130)]
-
-
-def encode_image(image, image_format="PNG"):
-    output = BytesIO()
-    image.save(output, image_format)
-    return output.getvalue()
 
 
 def draw_signature(background="#0000"):
