@@ -45,7 +45,7 @@ def run_command(operation: Callable[[AsyncSession], Awaitable[CommandResult]]) -
 
 
 def print_result(result: CommandResult) -> None:
-    print(json.dumps(result, default=str, ensure_ascii=False))
+    print(json.dumps(result, default=str))
 
 
 def describe_validation_error(error: ValidationError) -> str:
