@@ -1,5 +1,5 @@
 from collections.abc import Iterator
-from datetime import date, timedelta
+from datetime import date, time, timedelta
 from typing import NamedTuple
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,10 +14,15 @@ from prontia.scheduling.models import Appointment, AppointmentStatus
 
 HISTORY_DAYS = 210
 FUTURE_DAYS = 21
-# Ana Ribeiro, the test login, has an appointment on these days from today and on no other.
+TEST_PATIENT_NAME = FEATURED_NAMES[0]
+# The test patient has an appointment on these days from today and on no other.
 TEST_PATIENT_DAY_OFFSETS = {-182, -63, -35, -7, 0, 7}
 CHECK_IN_LEAD = timedelta(minutes=30)
 GAP = timedelta(minutes=30)
+FULLY_BOOKED_PERIOD = timedelta(minutes=90)
+WALK_IN_PERIOD = timedelta(hours=1)
+# A booking is cut short here, so that a load just before midnight still has upcoming ones.
+LAST_START_TIME = time(23, 55)
 
 
 class Booking(NamedTuple):
@@ -30,21 +35,45 @@ async def load_appointments(session: AsyncSession, demo: DemoClinic) -> None:
     for day_offset in range(-HISTORY_DAYS, FUTURE_DAYS + 1):
         local_date = demo.today + timedelta(days=day_offset)
         occupancy = 0.8 if day_offset <= 0 else 0.45 - day_offset / 60
-        bookings = list(_generate_bookings(demo, local_date, occupancy))
+        bookings = [
+            booking
+            for booking in _generate_bookings(demo, local_date, occupancy)
+            if not _is_reserved_for_walk_in(demo, booking)
+        ]
         # The featured patients come first, so they get the bookings nearest to now.
         bookings.sort(key=lambda booking: abs(booking.interval.start - demo.now))
         patients = _choose_patients(demo, local_date, len(bookings))
         if day_offset in TEST_PATIENT_DAY_OFFSETS:
-            patients[_find_test_patient_index(demo, bookings)] = demo.patients_by_name[
-                "Ana Ribeiro"
-            ]
+            test_patient = demo.patients_by_name[TEST_PATIENT_NAME]
+            patients[_find_test_patient_index(demo, bookings)] = test_patient
         for booking, patient in zip(bookings, patients, strict=True):
             demo.appointments.append(_build_appointment(demo, booking, patient))
     demo.appointments.sort(key=lambda appointment: appointment.start)
     session.add_all(demo.appointments)
 
 
+def find_nearest_appointment(demo: DemoClinic, patient_name: str, days_ago: int) -> Appointment:
+    patient_id = demo.patients_by_name[patient_name].id
+    target = demo.now - timedelta(days=days_ago)
+    return min(
+        (appointment for appointment in demo.appointments if appointment.patient_id == patient_id),
+        key=lambda appointment: abs(appointment.start - target),
+    )
+
+
+def list_routine_appointments(demo: DemoClinic) -> list[Appointment]:
+    """Return the finished appointments of the patients who are not featured."""
+    featured_ids = {demo.patients_by_name[name].id for name in FEATURED_NAMES}
+    return [
+        appointment
+        for appointment in demo.appointments
+        if appointment.status is AppointmentStatus.FINISHED
+        and appointment.patient_id not in featured_ids
+    ]
+
+
 def _generate_bookings(demo: DemoClinic, local_date: date, occupancy: float) -> Iterator[Booking]:
+    last_start = get_instant(local_date, LAST_START_TIME, demo.timezone)
     for professional in demo.professionals:
         services = [service for service in demo.services if service.id in professional.service_ids]
         for hours in professional.working_hours:
@@ -55,12 +84,20 @@ def _generate_bookings(demo: DemoClinic, local_date: date, occupancy: float) -> 
             while start < closing:
                 service = demo.random.choice(services)
                 end = start + timedelta(minutes=service.duration_minutes)
-                is_near_now = abs(start - demo.now) < timedelta(hours=1)
+                if start < last_start:
+                    end = min(end, last_start)
+                is_near_now = abs(start - demo.now) < FULLY_BOOKED_PERIOD
                 if is_near_now or (end <= closing and demo.random.random() < occupancy):
                     yield Booking(professional, service, Interval(start, end))
                     start = end
                 else:
                     start += GAP
+
+
+def _is_reserved_for_walk_in(demo: DemoClinic, booking: Booking) -> bool:
+    """A walk-in cannot overlap an appointment, so a third professional is free from now."""
+    period = Interval(demo.now, demo.now + WALK_IN_PERIOD)
+    return booking.interval.overlaps(period) and booking.professional in demo.professionals[2:]
 
 
 def _choose_patients(demo: DemoClinic, local_date: date, count: int) -> list[Patient]:
@@ -73,11 +110,13 @@ def _choose_patients(demo: DemoClinic, local_date: date, count: int) -> list[Pat
 
 def _find_test_patient_index(demo: DemoClinic, bookings: list[Booking]) -> int:
     """Prefer the first professional's nearest booking that can still be checked in."""
+    last_start = get_instant(demo.today, LAST_START_TIME, demo.timezone)
+    earliest_start = min(demo.now + CHECK_IN_LEAD, last_start)
 
     def rank_booking(index: int) -> tuple[bool, bool]:
-        booking = bookings[index]
-        is_upcoming = booking.interval.start > demo.now + CHECK_IN_LEAD
-        return is_upcoming, booking.professional is demo.professionals[0]
+        professional, _service, (start, _end) = bookings[index]
+        is_upcoming = start >= earliest_start
+        return is_upcoming, professional is demo.professionals[0]
 
     return max(range(len(bookings)), key=rank_booking)
 
@@ -111,6 +150,8 @@ def _build_appointment(demo: DemoClinic, booking: Booking, patient: Patient) -> 
 
 def _choose_status(demo: DemoClinic, interval: Interval, patient: Patient) -> AppointmentStatus:
     if interval.start > demo.now + CHECK_IN_LEAD:
+        return AppointmentStatus.SCHEDULED
+    if patient.name == TEST_PATIENT_NAME and interval.end > demo.now:
         return AppointmentStatus.SCHEDULED
     if interval.start > demo.now:
         return AppointmentStatus.CHECKED_IN

@@ -4,9 +4,9 @@ from typing import NamedTuple
 from fastapi import UploadFile
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.database.demo.appointments import find_nearest_appointment
 from dev.database.demo.context import DemoClinic
 from dev.database.demo.pictures import draw_electrocardiogram, draw_panoramic_xray, draw_smile
-from dev.database.demo.plans import find_nearest_appointment
 from prontia.attachments.models import AttachmentLabel
 from prontia.attachments.schemas import AttachmentUpload
 from prontia.attachments.service import upload_attachment

@@ -2,6 +2,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.database.demo.accounts import load_accounts
 from dev.database.demo.anamnesis import load_anamnesis
+from dev.database.demo.appointment_history import load_appointment_history
 from dev.database.demo.appointments import load_appointments
 from dev.database.demo.attachments import load_attachments
 from dev.database.demo.billing import load_titles
@@ -22,6 +23,7 @@ LOADERS = [
     load_accounts,
     open_clinic_now,
     load_appointments,
+    load_appointment_history,
     load_blocks,
     load_family,
     load_clock_entries,

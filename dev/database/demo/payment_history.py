@@ -7,13 +7,13 @@ from uuid import UUID, uuid4
 from sqlmodel import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.database.demo.appointments import list_routine_appointments
 from dev.database.demo.context import DemoClinic
-from dev.database.demo.patients import FEATURED_NAMES
 from prontia.billing.models import Payment, PaymentMethod, Title, TitleStatus
 from prontia.clock import get_local_date
 from prontia.plans.models import PlanStatus, TreatmentPlan
 from prontia.queries import select_in_scope
-from prontia.scheduling.models import Appointment, AppointmentStatus
+from prontia.scheduling.models import Appointment
 
 LATE_PAYMENT_PROBABILITY = 0.015
 MAX_DELAY_DAYS = 80
@@ -28,13 +28,10 @@ RowValues = dict[str, Any]
 
 
 async def load_payment_history(session: AsyncSession, demo: DemoClinic) -> None:
-    featured_ids = {demo.patients_by_name[name].id for name in FEATURED_NAMES}
     plans = await _load_done_plans_by_appointment(session, demo)
     titles = [
         _build_title_values(demo, appointment, plans.get(appointment.id))
-        for appointment in demo.appointments
-        if appointment.status is AppointmentStatus.FINISHED
-        and appointment.patient_id not in featured_ids
+        for appointment in list_routine_appointments(demo)
     ]
     payments = [_build_payment_values(demo, title) for title in titles if title["paid_at"]]
     # Without render_nulls, each change in which columns are None would start a new batch.

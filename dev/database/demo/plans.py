@@ -4,9 +4,9 @@ from decimal import Decimal
 import time_machine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.database.demo.appointments import find_nearest_appointment, list_routine_appointments
 from dev.database.demo.context import DemoClinic
 from dev.database.demo.featured_plans import DENTAL_PLANS, MEDICAL_PLANS, FeaturedPlan
-from dev.database.demo.patients import FEATURED_NAMES
 from prontia.billing.schemas import InstallmentsCreate
 from prontia.plans.access import list_plan_items
 from prontia.plans.editing import create_plan
@@ -14,7 +14,7 @@ from prontia.plans.models import PlanItem, PlanStatus, TreatmentPlan
 from prontia.plans.quotes import approve_quote, generate_quote
 from prontia.plans.schemas import PlanCreate
 from prontia.plans.service import bill_plan, complete_item
-from prontia.scheduling.models import Appointment, AppointmentStatus
+from prontia.scheduling.models import Appointment
 from prontia.teeth import VALID_TEETH
 
 # About 12 a month over the 7 months of appointment history.
@@ -27,15 +27,6 @@ async def load_plans(session: AsyncSession, demo: DemoClinic) -> None:
     await _insert_history(session, demo)
     for featured_plan in DENTAL_PLANS if demo.is_dental else MEDICAL_PLANS:
         await _create_featured_plan(session, demo, featured_plan)
-
-
-def find_nearest_appointment(demo: DemoClinic, patient_name: str, days_ago: int) -> Appointment:
-    patient_id = demo.patients_by_name[patient_name].id
-    target = demo.now - timedelta(days=days_ago)
-    return min(
-        (appointment for appointment in demo.appointments if appointment.patient_id == patient_id),
-        key=lambda appointment: abs(appointment.start - target),
-    )
 
 
 async def _create_featured_plan(
@@ -69,13 +60,7 @@ def _travel_back(demo: DemoClinic, day_count: int) -> time_machine.travel:
 
 async def _insert_history(session: AsyncSession, demo: DemoClinic) -> None:
     """Insert done and declined plans for the reports, without documents."""
-    featured_ids = {demo.patients_by_name[name].id for name in FEATURED_NAMES}
-    appointments = [
-        appointment
-        for appointment in demo.appointments
-        if appointment.status is AppointmentStatus.FINISHED
-        and appointment.patient_id not in featured_ids
-    ]
+    appointments = list_routine_appointments(demo)
     rows = [
         _build_history_rows(demo, appointment)
         for appointment in appointments[:: len(appointments) // HISTORY_PLAN_COUNT]
