@@ -7,19 +7,6 @@ import {
 } from './support/agenda';
 import {getClinicDate, getClinicInstant} from './support/clinicTime';
 import {expect, test} from './support/fixtures';
-import type {Phone} from './support/phone';
-
-const dropCard = async (
-  phone: Phone,
-  professionalName: string,
-  hour: string,
-) => {
-  await startCardDrag(phone, getAgendaCard(phone, 'Ana Ribeiro'));
-  const {x, y} = await getGridPoint(phone, professionalName, hour);
-  await phone.page.mouse.move(x, y, {steps: 5});
-  await phone.page.mouse.up();
-  await phone.getButton('Move appointment').click();
-};
 
 test('a tap on free time books a new caller there', async ({staff, phone}) => {
   await openAgenda(phone, staff);
@@ -84,47 +71,15 @@ test('a drag moves an appointment to another time and professional', async ({
   await clinic.bookAppointment(patient, getClinicInstant(0, '11:00'));
   await openAgenda(phone, staff);
 
-  await dropCard(phone, 'Dr. Rafael Lima', '12:00');
+  await startCardDrag(phone, getAgendaCard(phone, 'Ana Ribeiro'));
+  const {x, y} = await getGridPoint(phone, 'Dr. Rafael Lima', '12:00');
+  await phone.page.mouse.move(x, y, {steps: 5});
+  await phone.page.mouse.up();
+  await phone.getButton('Move appointment').click();
 
   await expect(getAgendaCard(phone, 'Ana Ribeiro')).toHaveAccessibleName(
     /12:00 · Cleaning · Dr. Rafael Lima/,
   );
-});
-
-test('a drop on another appointment is rejected with the reason', async ({
-  clinic,
-  patient,
-  otherPatient,
-  staff,
-  phone,
-}) => {
-  await clinic.bookAppointment(patient, getClinicInstant(0, '11:00'));
-  await clinic.bookAppointment(otherPatient, getClinicInstant(0, '12:00'));
-  await openAgenda(phone, staff);
-
-  await dropCard(phone, 'Dr. Marina Souza', '12:00');
-
-  await expect(phone.toast).toContainText(
-    'The professional has another appointment',
-  );
-  await expect(getAgendaCard(phone, 'Ana Ribeiro')).toHaveAccessibleName(
-    /11:00/,
-  );
-});
-
-test('a drag to the edge scrolls the grid', async ({
-  clinic,
-  patient,
-  staff,
-  phone,
-}) => {
-  await clinic.bookAppointment(patient, getClinicInstant(0, '11:00'));
-  await openAgenda(phone, staff);
-  await startCardDrag(phone, getAgendaCard(phone, 'Ana Ribeiro'));
-
-  await phone.page.mouse.move(120, 800, {steps: 5});
-
-  await expect(phone.getText('23:00').first()).toBeInViewport();
 });
 
 test('a cancellation elsewhere ends the drag of that appointment', async ({

@@ -36,6 +36,19 @@ demoTest('a scheduled appointment', async ({phone}) => {
   await captureScene(phone, 'appointment-offline');
 });
 
+test('finishing an appointment', async ({clinic, patient, manager, phone}) => {
+  await clinic.bookAppointment(patient, getClinicInstant(0, '14:00'));
+  await phone.logIn(manager);
+  await phone.getButton('Ana Ribeiro').click();
+  await phone.getButton('Check in').click();
+  await phone.getButton('Start visit').click();
+  await phone.getButton('Finish visit').click();
+  await expect(phone.getButton('Not now')).toBeVisible();
+  await captureScene(phone, 'appointment-follow-up');
+  await phone.getButton('Not now').click();
+  await captureScene(phone, 'appointment-finished');
+});
+
 test('the appointment form', async ({clinic, staff, phone}) => {
   await clinic.createMember('patient', 'Ana Ribeiro');
   await phone.logIn(staff);
@@ -61,10 +74,9 @@ test('changes by a colleague', async ({clinic, patient, staff, phone}) => {
     getClinicInstant(2, '14:00'),
   );
   await phone.logIn(staff);
-  await phone.openScreen('AppointmentDetail', {
-    appointmentId: id,
-    tab: 'notes',
-  });
+  await phone.openScreen('AppointmentDetail', {appointmentId: id});
+  await captureScene(phone, 'appointment-future');
+  await phone.getTab('Notes').click();
   await phone.getField('Staff notes').fill('Needs a receipt for her insurer.');
   await staff.api.put(`/appointments/${id}/notes`, {
     notes: 'Will bring X-rays from another clinic.',

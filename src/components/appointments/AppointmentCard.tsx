@@ -1,5 +1,5 @@
-import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
 import {useStyles} from '../../context/ThemeContext';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -7,10 +7,14 @@ import type {Theme} from '../../theme/theme';
 import {spacing} from '../../theme/tokens';
 import AppText from '../AppText';
 import Card from '../layout/Card';
+import Column from '../layout/Column';
 import Row from '../layout/Row';
 import AppointmentStatusPill from './AppointmentStatusPill';
 
-interface Props {
+/** With less room than this for the texts, the status wraps below them. */
+const MIN_TEXT_WIDTH = 124;
+
+interface Props extends PropsWithChildren {
   appointment: AppointmentRead;
   /** Under the start time: the day or the duration. */
   timeCaption: string;
@@ -25,9 +29,11 @@ const AppointmentCard: FC<Props> = ({
   title,
   subtitle,
   onPress,
+  children,
 }) => {
   const styles = useStyles(createStyles);
   const {formatTime} = useFormatter();
+  const {fontScale} = useWindowDimensions();
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.time}>
@@ -38,15 +44,18 @@ const AppointmentCard: FC<Props> = ({
           {timeCaption}
         </AppText>
       </View>
-      <Row gap="xs" wraps style={styles.details}>
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
-          </AppText>
-        </View>
-        <AppointmentStatusPill appointment={appointment} />
-      </Row>
+      <Column fills gap="sm" style={styles.details}>
+        <Row gap="xs" wraps>
+          <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          </View>
+          <AppointmentStatusPill appointment={appointment} />
+        </Row>
+        {children}
+      </Column>
     </Card>
   );
 };
@@ -62,9 +71,8 @@ const createStyles = ({colors}: Theme) =>
       borderRightWidth: 1,
       borderRightColor: colors.divider,
     },
-    details: {flex: 1},
-    // On a narrow screen, the status wraps below the texts.
-    texts: {flexGrow: 1, flexShrink: 1, flexBasis: 124},
+    details: {justifyContent: 'center'},
+    texts: {flexGrow: 1, flexShrink: 1},
   });
 
 export default AppointmentCard;

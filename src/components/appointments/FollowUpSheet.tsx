@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type FC, useState} from 'react';
+import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
 import {useSetRecall} from '../../api/generated/waitlist';
@@ -11,23 +11,22 @@ import Button from '../Button';
 import ChipGroup from '../ChipGroup';
 import BottomSheet from '../sheets/BottomSheet';
 import WriteButton from '../WriteButton';
+import {getRebookingParams} from './routeParams';
 
 const RECALL_MONTH_COUNTS = [1, 2, 3, 4, 6, 12];
 
 interface Props {
-  /** The appointment that has just finished. */
   appointment: AppointmentRead;
   onClose(): void;
 }
 
-/** Offers the patient's next appointment. Open while it is mounted. */
+/** Offers a booking or a recall after a finished appointment. Open while it is mounted. */
 const FollowUpSheet: FC<Props> = ({appointment, onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {patientId, patientName, professionalId, serviceId} = appointment;
   const {formatDate} = useFormatter();
-  const [monthCount, setMonthCount] = useState<number | null>(null);
-  const recall = useWrite(useSetRecall(), {
+  const mutation = useSetRecall();
+  const recall = useWrite(mutation, {
     onSuccess: ({dueDate}) => {
       showToast(
         'success',
@@ -41,11 +40,7 @@ const FollowUpSheet: FC<Props> = ({appointment, onClose}) => {
 
   const openAppointmentForm = (): void => {
     onClose();
-    navigation.navigate('AppointmentForm', {
-      patient: {id: patientId, name: patientName},
-      professionalId,
-      serviceId,
-    });
+    navigation.navigate('AppointmentForm', getRebookingParams(appointment));
   };
 
   return (
@@ -53,7 +48,7 @@ const FollowUpSheet: FC<Props> = ({appointment, onClose}) => {
       isOpen
       onClose={onClose}
       title={t('waitlist.followUp.title')}
-      subtitle={t('waitlist.followUp.message', {name: patientName})}
+      subtitle={t('waitlist.followUp.message', {name: appointment.patientName})}
       footer={
         <Button
           variant="text"
@@ -72,20 +67,11 @@ const FollowUpSheet: FC<Props> = ({appointment, onClose}) => {
           value: count,
           label: t('waitlist.followUp.months', {count}),
         }))}
-        value={monthCount}
-        onChange={setMonthCount}
+        value={recall.isPending ? mutation.variables?.data.monthCount : null}
+        onChange={monthCount =>
+          recall.submit({appointmentId: appointment.id, data: {monthCount}})
+        }
       />
-      {monthCount !== null && (
-        <WriteButton
-          variant="tonal"
-          icon="calendar-refresh-outline"
-          label={t('waitlist.followUp.setRecall')}
-          isPending={recall.isPending}
-          onPress={() =>
-            recall.submit({appointmentId: appointment.id, data: {monthCount}})
-          }
-        />
-      )}
     </BottomSheet>
   );
 };

@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 import FollowUpSheet from './FollowUpSheet';
+import {getRebookingParams} from './routeParams';
 import type {StageChange} from './useStageChange';
 
 /** Offers the next appointment after a finished one, or a walk-in for a late arrival. */
@@ -14,20 +15,15 @@ const StagePromptSheet: FC<{stageChange: StageChange}> = ({
   if (!prompt) {
     return null;
   }
-  if (prompt.kind === 'followUp') {
-    return (
-      <FollowUpSheet appointment={prompt.appointment} onClose={closePrompt} />
-    );
+  const {kind, appointment} = prompt;
+  if (kind === 'followUp') {
+    return <FollowUpSheet appointment={appointment} onClose={closePrompt} />;
   }
-  const {patientId, patientName, professionalId, serviceId} =
-    prompt.appointment;
 
   const openWalkInForm = (): void => {
     closePrompt();
     navigation.navigate('AppointmentForm', {
-      patient: {id: patientId, name: patientName},
-      professionalId,
-      serviceId,
+      ...getRebookingParams(appointment),
       isWalkIn: true,
     });
   };
@@ -37,7 +33,7 @@ const StagePromptSheet: FC<{stageChange: StageChange}> = ({
       isOpen
       onClose={closePrompt}
       title={t('flow.walkIn.title')}
-      message={t('flow.walkIn.message', {name: patientName})}
+      message={t('flow.walkIn.message', {name: appointment.patientName})}
       confirmLabel={t('flow.walkIn.confirm')}
       onConfirm={openWalkInForm}
     />

@@ -81,6 +81,11 @@ export const agenda = {
     },
   },
   form: {
+    choosePatient: {
+      en: 'Choose a patient',
+      pt: 'Escolha um paciente',
+      es: 'Elige un paciente',
+    },
     when: {en: 'When', pt: 'Quando', es: 'Cuándo'},
     setTime: {en: 'Set a time', pt: 'Com horário', es: 'Con hora'},
     date: {en: 'Date', pt: 'Data', es: 'Fecha'},

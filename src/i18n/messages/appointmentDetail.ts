@@ -19,8 +19,8 @@ export const appointmentDetail = {
     },
     pendingAnamnesis: {
       en: 'Health form due',
-      pt: 'Ficha de saúde pendente',
-      es: 'Ficha de salud pendiente',
+      pt: 'Anamnese pendente',
+      es: 'Cuestionario pendiente',
     },
     checkInCode: {
       en: 'Check-in code',
@@ -35,6 +35,11 @@ export const appointmentDetail = {
     checkedInAt: {en: 'Arrived', pt: 'Chegada', es: 'Llegada'},
     inRoomAt: {en: 'Started', pt: 'Início', es: 'Inicio'},
     finishedAt: {en: 'Ended', pt: 'Término', es: 'Fin'},
+    recallHint: {
+      en: 'Remind the patient to come back in a few months',
+      pt: 'Lembre o paciente de voltar em alguns meses',
+      es: 'Recuérdale al paciente que vuelva en unos meses',
+    },
     cancelMessage: {
       en: "{{name}}'s time on {{date}} becomes free. This can't be undone.",
       pt: 'O horário de {{name}} em {{date}} ficará livre. Não é possível desfazer.',

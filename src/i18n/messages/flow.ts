@@ -90,25 +90,16 @@ export const flow = {
       },
     },
   },
-  formDue: {en: 'Form due', pt: 'Ficha pendente', es: 'Ficha pendiente'},
   finishedAt: {en: 'At {{time}}', pt: 'Às {{time}}', es: 'A las {{time}}'},
   openAppointment: {
     en: 'Open appointment',
     pt: 'Abrir consulta',
     es: 'Abrir cita',
   },
-  openRecord: {
-    en: 'Open patient record',
-    pt: 'Abrir prontuário',
-    es: 'Abrir historia clínica',
-  },
   filter: {
-    title: {
-      en: 'Filter by professional',
-      pt: 'Filtrar por profissional',
-      es: 'Filtrar por profesional',
-    },
-    all: {en: 'Whole clinic', pt: 'Toda a clínica', es: 'Toda la clínica'},
+    en: 'Filter by professional',
+    pt: 'Filtrar por profissional',
+    es: 'Filtrar por profesional',
   },
   noShows: {
     title_one: {

@@ -6,11 +6,6 @@ export const reports = {
     pt: '{{month}}, trocar o mês',
     es: '{{month}}, cambiar de mes',
   },
-  wholeClinic: {
-    en: 'Whole clinic',
-    pt: 'Toda a clínica',
-    es: 'Toda la clínica',
-  },
   professionalHint: {
     en: "Amounts cover only this professional's treatment plans.",
     pt: 'Os valores consideram só os planos de tratamento deste profissional.',
@@ -84,7 +79,7 @@ export const reports = {
       definition: {
         en: "Payments dated in the period, with their late interest. Reversed payments don't count.",
         pt: 'Pagamentos com data no período, incluindo juros e multa. Pagamentos estornados não contam.',
-        es: 'Pagos con fecha en el periodo, con sus intereses. Los pagos revertidos no cuentan.',
+        es: 'Pagos con fecha en el período, con sus intereses. Los pagos revertidos no cuentan.',
       },
     },
     overdue: {
@@ -96,7 +91,7 @@ export const reports = {
       definition: {
         en: 'Unpaid at the end of the period',
         pt: 'Em aberto no fim do período',
-        es: 'Sin pagar al final del periodo',
+        es: 'Sin pagar al final del período',
       },
     },
     occupancy: {
@@ -124,7 +119,7 @@ export const reports = {
       definition: {
         en: 'Of the plans last quoted in the period, the share that has been approved so far.',
         pt: 'Dos planos com o último orçamento no período, a parte já aprovada.',
-        es: 'De los planes con su último presupuesto en el periodo, la parte ya aprobada.',
+        es: 'De los planes con su último presupuesto en el período, la parte ya aprobada.',
       },
     },
     averageWait: {
@@ -144,7 +139,7 @@ export const reports = {
       definition: {
         en: 'Patients registered in the period, except imported ones. Each counts for the professional of their first visit.',
         pt: 'Pacientes cadastrados no período, exceto os importados. Cada um conta para o profissional da primeira consulta.',
-        es: 'Pacientes registrados en el periodo, salvo los importados. Cada uno cuenta para el profesional de su primera cita.',
+        es: 'Pacientes registrados en el período, salvo los importados. Cada uno cuenta para el profesional de su primera cita.',
       },
     },
   },

@@ -36,7 +36,7 @@ export const timeclock = {
       es: 'Turno de más de 13 horas',
     },
   },
-  title: {en: 'Time clock', pt: 'Ponto', es: 'Control horario'},
+  title: {en: 'Time clock', pt: 'Bater ponto', es: 'Control horario'},
   duration: {
     en: '{{hours}}h {{minutes}}m',
     pt: '{{hours}}h{{minutes}}',
@@ -180,7 +180,7 @@ export const timeclock = {
     added: {
       en: 'Added by {{name}}: {{reason}}',
       pt: 'Incluída por {{name}}: {{reason}}',
-      es: 'Añadida por {{name}}: {{reason}}',
+      es: 'Agregada por {{name}}: {{reason}}',
     },
     voided: {
       en: 'Voided by {{name}}: {{reason}}',

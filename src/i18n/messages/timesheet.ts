@@ -72,17 +72,17 @@ export const timesheetMessages = {
     too_long: {
       en: 'Confirm it if it was worked. If not, tap the wrong entry to void it, and add the right one.',
       pt: 'Confirme se foi trabalhado. Se não, toque no registro errado para anular e inclua o correto.',
-      es: 'Confírmalo si se trabajó. Si no, toca el registro erróneo para anularlo y añade el correcto.',
+      es: 'Confírmalo si se trabajó. Si no, toca el registro erróneo para anularlo y agrega el correcto.',
     },
     missing_in: {
       en: 'Add the clock-in, or tap the clock-out to void it.',
       pt: 'Inclua a entrada ou toque na saída para anular.',
-      es: 'Añade la entrada o toca la salida para anularla.',
+      es: 'Agrega la entrada o toca la salida para anularla.',
     },
     missing_out: {
       en: 'Add the clock-out, or tap the clock-in to void it.',
       pt: 'Inclua a saída ou toque na entrada para anular.',
-      es: 'Añade la salida o toca la entrada para anularla.',
+      es: 'Agrega la salida o toca la entrada para anularla.',
     },
   },
   confirmation: {
@@ -94,7 +94,7 @@ export const timesheetMessages = {
     message: {
       en: 'All of {{times}} will count as hours worked.',
       pt: 'Todo o período {{times}} contará como horas trabalhadas.',
-      es: 'Todo el periodo {{times}} contará como horas trabajadas.',
+      es: 'Todo el período {{times}} contará como horas trabajadas.',
     },
     submit: {en: 'Confirm shift', pt: 'Confirmar turno', es: 'Confirmar turno'},
     saved: {
@@ -104,7 +104,7 @@ export const timesheetMessages = {
     },
   },
   correction: {
-    title: {en: 'Add entry', pt: 'Incluir registro', es: 'Añadir registro'},
+    title: {en: 'Add entry', pt: 'Incluir registro', es: 'Agregar registro'},
     message: {
       en: 'The timesheet will show your name and the reason.',
       pt: 'O espelho de ponto mostrará seu nome e o motivo.',
@@ -114,7 +114,11 @@ export const timesheetMessages = {
     date: {en: 'Date', pt: 'Data', es: 'Fecha'},
     time: {en: 'Time', pt: 'Horário', es: 'Hora'},
     reason: {en: 'Reason', pt: 'Motivo', es: 'Motivo'},
-    saved: {en: 'Entry added', pt: 'Registro incluído', es: 'Registro añadido'},
+    saved: {
+      en: 'Entry added',
+      pt: 'Registro incluído',
+      es: 'Registro agregado',
+    },
   },
   void: {
     title: {

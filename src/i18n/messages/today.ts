@@ -2,7 +2,11 @@ export const today = {
   counters: {
     appointments: {en: 'Appointments', pt: 'Consultas', es: 'Citas'},
     waiting: {en: 'Waiting', pt: 'Aguardando', es: 'En espera'},
-    averageWait: {en: 'Average wait', pt: 'Espera média', es: 'Espera media'},
+    averageWait: {
+      en: 'Average wait',
+      pt: 'Espera média',
+      es: 'Espera promedio',
+    },
   },
   myDay: {en: 'My day', pt: 'Meu dia', es: 'Mi día'},
   wholeClinic: {

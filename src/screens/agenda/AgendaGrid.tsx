@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import Banner from '../../components/feedback/Banner';
 import Column from '../../components/layout/Column';
 import {useFormatter} from '../../hooks/useFormatter';
+import AddMenu from './AddMenu';
 import AgendaFilter from './AgendaFilter';
 import EmptyCatalog from './EmptyCatalog';
 import ColumnHeader from './grid/ColumnHeader';
@@ -57,6 +58,7 @@ const AgendaGrid: FC<Props> = ({data, view}) => {
           <ColumnHeader column={column} view={view} />
         )}
       />
+      <AddMenu date={view.date} professionalId={view.professional?.id} />
     </Column>
   );
 };

@@ -4,7 +4,7 @@ import ClinicTimeNotice from '../../components/feedback/ClinicTimeNotice';
 import QueryView from '../../components/feedback/QueryView';
 import Screen from '../../components/layout/Screen';
 import {useTheme} from '../../context/ThemeContext';
-import AddMenu from './AddMenu';
+import type {ScreenProps} from '../../types/navigation';
 import AgendaGrid from './AgendaGrid';
 import GridSkeleton from './grid/GridSkeleton';
 import AgendaHeader from './header/AgendaHeader';
@@ -12,9 +12,9 @@ import {useAgendaData} from './useAgendaData';
 import {useAgendaView} from './useAgendaView';
 import WaitingQueue from './WaitingQueue';
 
-const AgendaScreen: FC = () => {
+const AgendaScreen: FC<ScreenProps<'Agenda'>> = props => {
   const {tones} = useTheme();
-  const view = useAgendaView();
+  const view = useAgendaView(props);
   const query = useAgendaData(view);
 
   return (
@@ -26,12 +26,7 @@ const AgendaScreen: FC = () => {
         <WaitingQueue today={view.today} />
       </View>
       <QueryView query={query} skeleton={<GridSkeleton />}>
-        {data => (
-          <>
-            <AgendaGrid data={data} view={view} />
-            <AddMenu date={view.date} professionalId={view.professional?.id} />
-          </>
-        )}
+        {data => <AgendaGrid data={data} view={view} />}
       </QueryView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
+import {describeAppointment} from '../../components/appointments/describeAppointment';
 import Avatar from '../../components/Avatar';
 import Banner from '../../components/feedback/Banner';
 import ListRow from '../../components/ListRow';
@@ -13,14 +14,12 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useNow} from '../../hooks/useNow';
 import {countMinutesBetween} from '../../utils/calendar';
-import {getShortName} from '../../utils/names';
-import {joinDetails} from '../../utils/text';
 
 /** Today's checked-in patients, by appointment time: a banner that opens their list. */
 const WaitingQueue: FC<{today: string}> = ({today}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatTime} = useFormatter();
+  const formatter = useFormatter();
   const sheet = useDisclosure();
   const now = useNow();
   const {data} = useAppointmentRange({startDate: today, endDate: today});
@@ -59,11 +58,7 @@ const WaitingQueue: FC<{today: string}> = ({today}) => {
             <ListRow
               key={appointment.id}
               title={appointment.patientName}
-              subtitle={joinDetails(
-                formatTime(appointment.start),
-                appointment.service,
-                getShortName(appointment.professionalName),
-              )}
+              subtitle={describeAppointment(appointment, formatter)}
               leading={<Avatar name={appointment.patientName} />}
               trailing={
                 <Pill

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useToday} from '../../hooks/useNow';
 import {useMembership} from '../../state/session';
+import type {ScreenProps} from '../../types/navigation';
 import type {ProfessionalReference} from './grid/columns';
 import {listWeekDates} from './weeks';
 
@@ -26,13 +27,14 @@ export interface AgendaView {
 }
 
 /** What the agenda shows. Each mode keeps its own professional. */
-export const useAgendaView = (): AgendaView => {
+export const useAgendaView = ({
+  navigation,
+  route,
+}: ScreenProps<'Agenda'>): AgendaView => {
   const {professionalId} = useMembership();
   const professionals = useCatalog().data?.professionals ?? [];
   const today = useToday();
   const [mode, setMode] = useState<AgendaMode>('day');
-  // Null follows today across midnight.
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [dayProfessional, setDayProfessional] =
     useState<ProfessionalReference>();
   const [weekProfessional, setWeekProfessional] =
@@ -40,11 +42,11 @@ export const useAgendaView = (): AgendaView => {
   const [showsCancelled, setShowsCancelled] = useState(false);
 
   const isDay = mode === 'day';
-  const date = selectedDate ?? today;
+  const date = route.params?.date ?? today;
   const defaultProfessional =
     professionals.find(({id}) => id === professionalId) ?? professionals[0];
   const setDate = (value: string): void =>
-    setSelectedDate(value === today ? null : value);
+    navigation.setParams({date: value === today ? undefined : value});
 
   return {
     mode,

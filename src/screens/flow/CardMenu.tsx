@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
+import {describeAppointment} from '../../components/appointments/describeAppointment';
 import type {StageChange} from '../../components/appointments/useStageChange';
 import ActionSheet from '../../components/sheets/ActionSheet';
 import {useFormatter} from '../../hooks/useFormatter';
-import {describeAppointment} from './describeAppointment';
 
 interface Props {
   appointment: AppointmentRead;
@@ -38,7 +38,7 @@ const CardMenu: FC<Props> = ({appointment, stageChange, onClose}) => {
         },
         {
           icon: 'folder-account-outline',
-          label: t('flow.openRecord'),
+          label: t('agenda.detail.openRecord'),
           worksOffline: true,
           onPress: () =>
             navigation.navigate('PatientRecord', {

@@ -33,7 +33,7 @@ const CareFlowScreen: FC<ScreenProps<'CareFlow'>> = ({navigation}) => {
       <IconButton
         icon="filter-variant"
         color="onHeader"
-        label={t('flow.filter.title')}
+        label={t('flow.filter')}
         onPress={filterSheet.open}
       />
     </>
@@ -85,9 +85,9 @@ const CareFlowScreen: FC<ScreenProps<'CareFlow'>> = ({navigation}) => {
       <OptionSheet
         isOpen={filterSheet.isOpen}
         onClose={filterSheet.close}
-        title={t('flow.filter.title')}
+        title={t('flow.filter')}
         options={[
-          {value: null, label: t('flow.filter.all')},
+          {value: null, label: t('today.wholeClinic')},
           ...professionals.map(({id, name}) => ({value: id, label: name})),
         ]}
         value={professionalId}

@@ -2,8 +2,10 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
+import AlertPills from '../../components/appointments/AlertPills';
 import {getDisplayStatus} from '../../components/appointments/appointmentStatus';
 import AppointmentStatusPill from '../../components/appointments/AppointmentStatusPill';
+import {describeAppointment} from '../../components/appointments/describeAppointment';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Card from '../../components/layout/Card';
@@ -12,7 +14,6 @@ import Row from '../../components/layout/Row';
 import Pill from '../../components/Pill';
 import {useFormatter} from '../../hooks/useFormatter';
 import {spacing} from '../../theme/tokens';
-import {describeAppointment} from './describeAppointment';
 import StageTimePill from './StageTimePill';
 
 interface Props {
@@ -47,11 +48,9 @@ const FlowCard: FC<Props> = ({appointment, onPress}) => {
             <StageTimePill status={status} enteredAt={enteredAt} />
           ) : null}
           {isConfirmed && <AppointmentStatusPill appointment={appointment} />}
-          {alerts?.map(alert => (
-            <Pill key={alert} tone="error" icon="alert" label={alert} />
-          ))}
+          <AlertPills alerts={alerts} />
           {hasPendingAnamnesis && (
-            <Pill tone="info" label={t('flow.formDue')} />
+            <Pill tone="info" label={t('agenda.detail.pendingAnamnesis')} />
           )}
         </Row>
       ) : null}

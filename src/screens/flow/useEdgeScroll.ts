@@ -4,10 +4,8 @@ import {
   useFrameCallback,
   useSharedValue,
 } from 'react-native-reanimated';
+import {getEdgeVelocity} from '../../utils/edgeVelocity';
 import type {BoardMotion} from './useBoardMotion';
-
-const EDGE_WIDTH = 48;
-const MAX_POINTS_PER_MS = 0.6;
 
 /** Scrolls the board while a card is held near the edge that it was dragged towards. */
 export const useEdgeScroll = (motion: BoardMotion): void => {
@@ -16,21 +14,15 @@ export const useEdgeScroll = (motion: BoardMotion): void => {
   const requestedOffset = useSharedValue<number | null>(null);
 
   useFrameCallback(({timeSincePreviousFrame}) => {
-    const direction = translationX.get() > 0 ? 1 : -1;
-    const edgeDistance =
-      direction > 0 ? layout.width - pointerX.get() : pointerX.get();
+    const velocity = getEdgeVelocity(
+      pointerX.get() - translationX.get(),
+      translationX.get(),
+      layout.width,
+    );
     const offset = requestedOffset.get() ?? origin.get()?.scrollOffset;
-    if (
-      phase.get() !== 'dragging' ||
-      edgeDistance >= EDGE_WIDTH ||
-      offset === undefined
-    ) {
+    if (phase.get() !== 'dragging' || velocity === 0 || offset === undefined) {
       return;
     }
-    const velocity =
-      direction *
-      MAX_POINTS_PER_MS *
-      (1 - Math.max(edgeDistance, 0) / EDGE_WIDTH);
     const nextOffset = clamp(
       offset + velocity * (timeSincePreviousFrame ?? 0),
       0,

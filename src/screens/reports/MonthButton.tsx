@@ -14,7 +14,7 @@ import {
   sizes,
   spacing,
 } from '../../theme/tokens';
-import {addCalendarMonths} from '../../utils/calendar';
+import {addMonths, getFirstDate} from '../../utils/months';
 import {capitalizeFirst} from '../../utils/text';
 
 const MONTH_COUNT = 24;
@@ -33,10 +33,10 @@ const MonthButton: FC<Props> = ({month, latestMonth, onChange}) => {
   const isCurrentYear = month.slice(0, 4) === latestMonth.slice(0, 4);
 
   const formatMonth = (value: string, style: DateStyle): string =>
-    capitalizeFirst(formatDate(`${value}-01`, style));
+    capitalizeFirst(formatDate(getFirstDate(value), style));
 
   const options = Array.from({length: MONTH_COUNT}, (_, index) => {
-    const value = addCalendarMonths(`${latestMonth}-01`, -index).slice(0, 7);
+    const value = addMonths(latestMonth, -index);
     return {value, label: formatMonth(value, 'monthYear')};
   });
 

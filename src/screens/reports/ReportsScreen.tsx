@@ -10,13 +10,14 @@ import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
 import {useToday} from '../../hooks/useNow';
 import type {ScreenProps} from '../../types/navigation';
+import {getMonth} from '../../utils/months';
 import MonthButton from './MonthButton';
 import ReportContent from './ReportContent';
 import ReportSkeleton from './ReportSkeleton';
 
 const ReportsScreen: FC<ScreenProps<'Reports'>> = () => {
   const {t} = useTranslation();
-  const currentMonth = useToday().slice(0, 7);
+  const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
   const [professionalId, setProfessionalId] = useState<string>();
   const professionals = useListProfessionals().data?.items ?? [];
@@ -42,7 +43,7 @@ const ReportsScreen: FC<ScreenProps<'Reports'>> = () => {
           <ChipGroup
             isScrollable
             options={[
-              {value: undefined, label: t('reports.wholeClinic')},
+              {value: undefined, label: t('today.wholeClinic')},
               ...professionals.map(({id, name}) => ({value: id, label: name})),
             ]}
             value={professionalId}

@@ -33,7 +33,12 @@ const ClockCorrectionScreen: FC<ScreenProps<'ClockCorrection'>> = ({
   const {getInstant} = useFormatter();
   const today = useToday();
   const form = useForm<CorrectionValues>({
-    defaultValues: {kind: 'out', date: params.date ?? '', time: '', reason: ''},
+    defaultValues: {
+      kind: params.kind,
+      date: params.date ?? '',
+      time: '',
+      reason: '',
+    },
   });
 
   const showTimeError = (message: string): void =>
@@ -100,13 +105,13 @@ const ClockCorrectionScreen: FC<ScreenProps<'ClockCorrection'>> = ({
             name="time"
             mode="time"
             label={t('timeclock.correction.time')}
-            isRequired
+            rules={{required: t('booking.chooseTime')}}
           />
           <TextField
             control={form.control}
             name="reason"
             label={t('timeclock.correction.reason')}
-            icon="text"
+            icon="text-short"
             isRequired
             enterKeyHint="done"
           />

@@ -6,8 +6,8 @@ import Column from '../../components/layout/Column';
 import Row from '../../components/layout/Row';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useToday} from '../../hooks/useNow';
+import {addMonths, getFirstDate, getMonth} from '../../utils/months';
 import {capitalizeFirst} from '../../utils/text';
-import {addMonths, getFirstDate, getMonth} from './months';
 
 export interface MonthSelectorProps {
   month: string;

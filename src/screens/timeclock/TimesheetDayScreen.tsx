@@ -14,10 +14,10 @@ import SectionHeader from '../../components/layout/SectionHeader';
 import ListRow from '../../components/ListRow';
 import {useDayLabel} from '../../hooks/useDayLabel';
 import type {ScreenProps} from '../../types/navigation';
+import {getMonth} from '../../utils/months';
 import AddEntryButton from './AddEntryButton';
 import ClockEntryRow from './ClockEntryRow';
 import FlaggedShiftCard from './FlaggedShiftCard';
-import {getMonth} from './months';
 import {useUnitFormatter} from './useUnitFormatter';
 import VoidEntrySheet from './VoidEntrySheet';
 

@@ -9,8 +9,8 @@ import Screen from '../../components/layout/Screen';
 import TabStrip from '../../components/TabStrip';
 import {useToday} from '../../hooks/useNow';
 import {useAccount, useMembership} from '../../state/session';
+import {getMonth} from '../../utils/months';
 import MonthlyTimesheet from './MonthlyTimesheet';
-import {getMonth} from './months';
 import TeamTimesheets from './TeamTimesheets';
 
 const TABS = ['own', 'team'] as const;

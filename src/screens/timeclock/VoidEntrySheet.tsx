@@ -40,7 +40,7 @@ const VoidEntrySheet: FC<{entry: ClockEntryRead; onClose(): void}> = ({
         control={form.control}
         name="reason"
         label={t('timeclock.correction.reason')}
-        icon="text"
+        icon="text-short"
         isRequired
         enterKeyHint="done"
       />

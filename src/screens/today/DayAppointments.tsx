@@ -1,16 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
+import {TabActions, useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
-import AppointmentCard from '../../components/appointments/AppointmentCard';
+import StaffAppointmentCard from '../../components/appointments/StaffAppointmentCard';
 import Button from '../../components/Button';
 import EmptyState from '../../components/feedback/EmptyState';
 import Card from '../../components/layout/Card';
 import WriteButton from '../../components/WriteButton';
-import {useOpenTab} from '../../hooks/useOpenTab';
 import {countMinutesBetween} from '../../utils/calendar';
-import {getShortName} from '../../utils/names';
-import {joinDetails} from '../../utils/text';
 import {limitAppointments} from './daySummary';
 
 const MAX_CARD_COUNT = 5;
@@ -24,7 +21,6 @@ interface Props {
 const DayAppointments: FC<Props> = ({appointments, professionalId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const openTab = useOpenTab();
   const isWholeClinic = professionalId === null;
   const matches = appointments.filter(
     appointment =>
@@ -52,29 +48,27 @@ const DayAppointments: FC<Props> = ({appointments, professionalId}) => {
   return (
     <>
       {limitAppointments(matches, MAX_CARD_COUNT).map(appointment => (
-        <AppointmentCard
+        <StaffAppointmentCard
           key={appointment.id}
           appointment={appointment}
           timeCaption={t('common.minutes', {
             minutes: countMinutesBetween(appointment.start, appointment.end),
           })}
-          title={appointment.patientName}
-          subtitle={joinDetails(
-            appointment.service,
-            isWholeClinic && getShortName(appointment.professionalName),
-          )}
-          onPress={() =>
-            navigation.navigate('AppointmentDetail', {
-              appointmentId: appointment.id,
-            })
-          }
+          showsProfessional={isWholeClinic}
         />
       ))}
       {matches.length > MAX_CARD_COUNT && (
         <Button
           variant="text"
           label={t('today.seeAgenda', {total: matches.length})}
-          onPress={() => openTab('AgendaTab')}
+          onPress={() =>
+            navigation.dispatch(
+              TabActions.jumpTo('AgendaTab', {
+                screen: 'Agenda',
+                params: {date: undefined},
+              }),
+            )
+          }
         />
       )}
     </>

@@ -1,7 +1,8 @@
 import type {PatientReference} from '../patients';
 
 export type AgendaRoutes = {
-  Agenda: undefined;
+  /** Without `date`, the agenda follows today across midnight. */
+  Agenda: {date?: string} | undefined;
   AppointmentDetail: {
     appointmentId: string;
     tab?: 'details' | 'plans' | 'notes' | 'photos';

@@ -5,5 +5,10 @@ export type TimeclockRoutes = {
   /** `month` is `YYYY-MM`. */
   EmployeeTimesheet: {userId: string; userName: string; month: string};
   TimesheetDay: {userId: string; date: string};
-  ClockCorrection: {userId: string; userName: string; date?: string};
+  ClockCorrection: {
+    userId: string;
+    userName: string;
+    kind: 'in' | 'out';
+    date?: string;
+  };
 };

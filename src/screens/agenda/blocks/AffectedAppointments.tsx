@@ -8,18 +8,15 @@ import type {
   CreatedBlockRead,
 } from '../../../api/generated/api.schemas';
 import {useGetAppointment} from '../../../api/generated/scheduling';
-import AppointmentCard from '../../../components/appointments/AppointmentCard';
+import StaffAppointmentCard from '../../../components/appointments/StaffAppointmentCard';
 import Button from '../../../components/Button';
 import Notice from '../../../components/feedback/Notice';
 import Header from '../../../components/layout/Header';
 import Screen from '../../../components/layout/Screen';
 import {useDayLabel} from '../../../hooks/useDayLabel';
 import {spacing} from '../../../theme/tokens';
-import {getShortName} from '../../../utils/names';
-import {joinDetails} from '../../../utils/text';
 
 const AffectedCard: FC<{snapshot: AppointmentRead}> = ({snapshot}) => {
-  const navigation = useNavigation();
   const getDayLabel = useDayLabel();
   // Reads only the cache, which has the new state once the user has moved or cancelled it.
   const appointment =
@@ -27,19 +24,10 @@ const AffectedCard: FC<{snapshot: AppointmentRead}> = ({snapshot}) => {
 
   return (
     <View style={styles.card}>
-      <AppointmentCard
+      <StaffAppointmentCard
         appointment={appointment}
         timeCaption={getDayLabel(appointment.start)}
-        title={appointment.patientName}
-        subtitle={joinDetails(
-          appointment.service,
-          getShortName(appointment.professionalName),
-        )}
-        onPress={() =>
-          navigation.navigate('AppointmentDetail', {
-            appointmentId: appointment.id,
-          })
-        }
+        showsProfessional
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../../api/generated/api.schemas';
+import {getPatientReference} from '../../../components/appointments/routeParams';
 import CardSkeleton from '../../../components/feedback/CardSkeleton';
 import ListSkeleton from '../../../components/feedback/ListSkeleton';
 import QueryView from '../../../components/feedback/QueryView';
@@ -17,7 +18,6 @@ import AppointmentMenu from './AppointmentMenu';
 import DetailsFooter from './DetailsFooter';
 import DetailsTab from './DetailsTab';
 import NotesTab from './NotesTab';
-import {getPatientReference} from './routeParams';
 import {useAppointment} from './useAppointment';
 import {useNotesEditor} from './useNotesEditor';
 
@@ -49,7 +49,7 @@ const AppointmentDetailScreen: FC<ScreenProps<'AppointmentDetail'>> = ({
       case 'plans':
         return <PatientPlans patient={patient} appointmentId={appointmentId} />;
       case 'notes':
-        return <NotesTab patient={patient} editor={notesEditor} />;
+        return <NotesTab appointment={appointment} editor={notesEditor} />;
       case 'photos':
         return <PhotoGallery patient={patient} appointmentId={appointmentId} />;
     }

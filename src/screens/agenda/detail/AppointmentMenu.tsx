@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../../api/generated/api.schemas';
@@ -8,27 +7,17 @@ import ActionSheet, {
 } from '../../../components/sheets/ActionSheet';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import CancelSheet from './CancelSheet';
-import {getRebookingParams} from './routeParams';
+import {useSchedulingActions} from './useSchedulingActions';
 
 const AppointmentMenu: FC<{appointment: AppointmentRead}> = ({appointment}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {moveAction, rebookAction} = useSchedulingActions(appointment);
   const menu = useDisclosure();
   const cancelSheet = useDisclosure();
 
   const actions: (SheetAction | false)[] = [
-    appointment.canReschedule && {
-      icon: 'calendar-arrow-right',
-      label: t('agenda.move.title'),
-      onPress: () =>
-        navigation.navigate('MoveAppointment', {appointmentId: appointment.id}),
-    },
-    {
-      icon: 'calendar-plus',
-      label: t('appointments.bookAgain'),
-      onPress: () =>
-        navigation.navigate('AppointmentForm', getRebookingParams(appointment)),
-    },
+    appointment.canReschedule && moveAction,
+    rebookAction,
     appointment.canCancel && {
       icon: 'calendar-remove-outline',
       label: t('appointments.cancel'),

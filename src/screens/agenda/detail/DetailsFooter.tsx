@@ -1,30 +1,62 @@
-import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../../api/generated/api.schemas';
-import StageActions from '../../../components/appointments/StageActions';
+import StagePromptSheet from '../../../components/appointments/StagePromptSheet';
+import {useStageChange} from '../../../components/appointments/useStageChange';
+import IconButton from '../../../components/IconButton';
+import Column from '../../../components/layout/Column';
+import Row from '../../../components/layout/Row';
+import ActionSheet from '../../../components/sheets/ActionSheet';
 import WriteButton from '../../../components/WriteButton';
-import {getRebookingParams} from './routeParams';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useSchedulingActions} from './useSchedulingActions';
 
-/** The next care stage or, when there is none, the patient's next appointment. */
+/** The appointment's main action, and a menu of its other allowed stages. */
 const DetailsFooter: FC<{appointment: AppointmentRead}> = ({appointment}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const menu = useDisclosure();
+  const stageChange = useStageChange();
+  const {moveAction, rebookAction} = useSchedulingActions(appointment);
+  const forwardActions = stageChange.listForwardActions(appointment);
+  // Only a manager can undo a check-in, so on another date it is only in the menu.
+  const isOnAnotherDate = appointment.canReschedule && !appointment.canCheckIn;
+  const mainAction = isOnAnotherDate
+    ? moveAction
+    : (forwardActions[0] ?? rebookAction);
+  const otherActions = [
+    ...forwardActions.filter(action => action !== mainAction),
+    ...stageChange.listRevertActions(appointment),
+  ];
+
   return (
     <>
-      <StageActions appointment={appointment} />
-      {appointment.allowedStatuses.length === 0 && (
-        <WriteButton
-          icon="calendar-plus"
-          label={t('appointments.bookAgain')}
-          onPress={() =>
-            navigation.navigate(
-              'AppointmentForm',
-              getRebookingParams(appointment),
-            )
-          }
-        />
-      )}
+      <Row>
+        <Column fills>
+          <WriteButton
+            icon={mainAction.icon}
+            label={mainAction.label}
+            isPending={stageChange.isPending}
+            onPress={mainAction.onPress}
+          />
+        </Column>
+        {otherActions.length > 0 && (
+          <IconButton
+            icon="dots-horizontal"
+            tone="primary"
+            label={t('flow.actions.otherStages')}
+            isDisabled={stageChange.isPending}
+            onPress={menu.open}
+          />
+        )}
+      </Row>
+      <ActionSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={t('flow.actions.otherStages')}
+        subtitle={appointment.patientName}
+        actions={otherActions}
+      />
+      <StagePromptSheet stageChange={stageChange} />
     </>
   );
 };

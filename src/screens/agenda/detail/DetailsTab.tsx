@@ -9,6 +9,7 @@ import AppointmentHistory from './AppointmentHistory';
 import AttendanceCard from './AttendanceCard';
 import NotesPreview from './NotesPreview';
 import PatientCard from './PatientCard';
+import RecallRow from './RecallRow';
 import RoomTimer from './RoomTimer';
 import StageTimes from './StageTimes';
 
@@ -49,6 +50,7 @@ const DetailsTab: FC<Props> = ({
       ) : (
         <StageTimes appointment={appointment} />
       )}
+      {status === 'finished' && <RecallRow appointment={appointment} />}
       <NotesPreview
         notes={notes}
         hasDraft={hasNotesDraft}

@@ -1,13 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {AppointmentRead} from '../../../api/generated/api.schemas';
+import {getPatientReference} from '../../../components/appointments/routeParams';
 import Input from '../../../components/form/Input';
 import Card from '../../../components/layout/Card';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import SectionHeader from '../../../components/layout/SectionHeader';
+import ClinicalAlerts from '../../../components/patients/ClinicalAlerts';
 import Shortcuts from '../../../components/Shortcuts';
 import {useMembership} from '../../../state/session';
-import type {PatientReference} from '../../../types/patients';
 import {MAX_NOTES_LENGTH} from '../textLimits';
 import NotesConflictCard from './NotesConflictCard';
 import type {NotesEditor} from './useNotesEditor';
@@ -19,13 +21,14 @@ const CLINICAL_NOTES = [
 ] as const;
 
 interface Props {
-  patient: PatientReference;
+  appointment: AppointmentRead;
   editor: NotesEditor;
 }
 
-const NotesTab: FC<Props> = ({patient, editor}) => {
+const NotesTab: FC<Props> = ({appointment, editor}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const patient = getPatientReference(appointment);
   const canPrescribe = useMembership().professionalId !== null;
   const shortcuts = CLINICAL_NOTES.filter(
     ({type}) => canPrescribe || type !== 'prescription',
@@ -59,6 +62,7 @@ const NotesTab: FC<Props> = ({patient, editor}) => {
       </Card>
       {editor.conflict && <NotesConflictCard conflict={editor.conflict} />}
       <SectionHeader title={t('agenda.clinicalNotes.title')} />
+      <ClinicalAlerts alerts={appointment.alerts} />
       <Shortcuts shortcuts={shortcuts} />
     </ScrollContent>
   );

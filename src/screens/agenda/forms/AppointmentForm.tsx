@@ -94,7 +94,7 @@ const AppointmentForm: FC<Props> = ({catalog, defaultValues}) => {
               control={control}
               name="patient"
               label={t('common.role.patient')}
-              isRequired
+              rules={{required: t('agenda.form.choosePatient')}}
             />
             <OfferingFields catalog={catalog} />
           </Card>
@@ -108,6 +108,7 @@ const AppointmentForm: FC<Props> = ({catalog, defaultValues}) => {
                 {value: false, label: t('agenda.form.setTime')},
                 {value: true, label: t('agenda.walkIn')},
               ]}
+              rules={{onChange: () => form.clearErrors('professionalId')}}
             />
             {!isWalkIn && <TimeFields patientId={patient?.id} />}
           </Card>

@@ -64,6 +64,7 @@ const MoveForm: FC<Props> = ({appointment, professionals}) => {
       footer={
         <WriteButton
           label={t('agenda.move.title')}
+          isDisabled={!form.formState.isDirty}
           isPending={move.isPending}
           onPress={submitForm}
         />

@@ -4,7 +4,8 @@ import {
   type SharedValue,
   useFrameCallback,
 } from 'react-native-reanimated';
-import {type DragState, getEdgeVelocity} from './drag';
+import {getEdgeVelocity} from '../../../utils/edgeVelocity';
+import type {DragState} from './drag';
 import type {Size} from './geometry';
 import type {GridScroll} from './useGridScroll';
 

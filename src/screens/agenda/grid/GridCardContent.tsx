@@ -43,6 +43,9 @@ const GridCardContent: FC<Props> = ({
   const status = getDisplayStatus(appointment);
   const statusLabel = t(`appointments.status.${status}`);
   const isNarrow = width < NARROW_CARD_WIDTH;
+  const alertIcon = alerts.length > 0 && (
+    <Icon name="alert" size={14} tone="error" />
+  );
 
   return (
     <Touchable
@@ -71,16 +74,16 @@ const GridCardContent: FC<Props> = ({
           style={[styles.text, status === 'cancelled' && styles.cancelled]}>
           {isNarrow ? getFirstName(patientName) : patientName}
         </CompactText>
-        {!isNarrow && alerts.length > 0 && (
-          <Icon name="alert" size={14} tone="error" />
-        )}
+        {!isNarrow && alertIcon}
       </Row>
       {!isNarrow && height >= THREE_LINE_HEIGHT * fontScale && (
         <CompactText tone={tone}>{service}</CompactText>
       )}
       <Row gap="xs">
         <Icon name={STATUS_ICONS[status]} size={14} tone={tone} />
-        {!isNarrow && (
+        {isNarrow ? (
+          alertIcon
+        ) : (
           <CompactText tone={tone} style={styles.text}>
             {statusLabel}
           </CompactText>

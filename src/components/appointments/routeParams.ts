@@ -1,6 +1,6 @@
-import type {AppointmentRead} from '../../../api/generated/api.schemas';
-import type {RouteParams} from '../../../types/navigation';
-import type {PatientReference} from '../../../types/patients';
+import type {AppointmentRead} from '../../api/generated/api.schemas';
+import type {RouteParams} from '../../types/navigation';
+import type {PatientReference} from '../../types/patients';
 
 export const getPatientReference = ({
   patientId,

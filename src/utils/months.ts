@@ -1,5 +1,5 @@
 /** Months are `YYYY-MM` strings. */
-import {addCalendarMonths} from '../../utils/calendar';
+import {addCalendarMonths} from './calendar';
 
 export const getMonth = (date: string): string =>
   date.slice(0, 'YYYY-MM'.length);
