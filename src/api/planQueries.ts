@@ -3,7 +3,6 @@ import {
   type QueryClient,
   type UseInfiniteQueryResult,
   useQueryClient,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 import type {
   ListPlansParams,
@@ -16,6 +15,7 @@ import {
   useGetPlan,
   useListPlansInfinite,
 } from './generated/plans';
+import {type ItemQuery, selectLatestCopy} from './latestCopy';
 import {PAGED_QUERY} from './queryClient';
 
 type PlanPages = InfiniteData<PagePlanRead>;
@@ -37,25 +37,10 @@ export const prefetchPatientPlans = (queryClient: QueryClient): Promise<void> =>
     getListPlansInfiniteQueryOptions({limit: PAGE_SIZE}, {query: PAGED_QUERY}),
   );
 
-/** Returns the most recently fetched copy of a plan in any cached list. */
-const findListedPlan = (
-  queryClient: QueryClient,
-  planId: string,
-): {plan: PlanRead; updatedAt: number} | undefined =>
-  queryClient
-    .getQueriesData<PlanPages>({queryKey: getListPlansInfiniteQueryKey()})
-    .flatMap(([queryKey, data]) => {
-      const plans = data?.pages.flatMap(page => page.items);
-      const plan = plans?.find(({id}) => id === planId);
-      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-      return plan ? [{plan, updatedAt}] : [];
-    })
-    .sort((left, right) => right.updatedAt - left.updatedAt)[0];
-
-/** Starts from a list's copy, so that a listed plan opens at once, and offline. */
-export const usePlan = (planId: string): UseQueryResult<PlanRead, unknown> => {
-  const listed = findListedPlan(useQueryClient(), planId);
-  return useGetPlan<PlanRead>(planId, {
-    query: {initialData: listed?.plan, initialDataUpdatedAt: listed?.updatedAt},
-  });
-};
+export const usePlan = (planId: string): ItemQuery<PlanRead> =>
+  selectLatestCopy<PlanRead>(
+    useQueryClient(),
+    getListPlansInfiniteQueryKey(),
+    planId,
+    useGetPlan(planId),
+  );

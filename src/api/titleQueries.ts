@@ -1,10 +1,12 @@
-import type {InfiniteData, QueryClient} from '@tanstack/react-query';
-import type {PageTitleRead, TitleRead} from './generated/api.schemas';
+import {type QueryClient, useQueryClient} from '@tanstack/react-query';
+import type {TitleRead} from './generated/api.schemas';
 import {
   getGetTitleTotalsQueryOptions,
   getListTitlesInfiniteQueryKey,
   getListTitlesInfiniteQueryOptions,
+  useGetTitle,
 } from './generated/billing';
+import {type ItemQuery, selectLatestCopy} from './latestCopy';
 import {PAGED_QUERY} from './queryClient';
 
 /** Caches what My finances shows, so that it opens offline. */
@@ -19,20 +21,10 @@ export const prefetchPatientTitles = async (
   ]);
 };
 
-/** Returns the most recent copy of a title in the cached lists. */
-export const findListedTitle = (
-  queryClient: QueryClient,
-  titleId: string,
-): {data: TitleRead; dataUpdatedAt: number} | undefined =>
-  queryClient
-    .getQueriesData<InfiniteData<PageTitleRead>>({
-      queryKey: getListTitlesInfiniteQueryKey(),
-    })
-    .flatMap(([queryKey, list]) => {
-      const data = list?.pages
-        .flatMap(page => page.items)
-        .find(title => title.id === titleId);
-      const state = queryClient.getQueryState(queryKey);
-      return data && state ? [{data, dataUpdatedAt: state.dataUpdatedAt}] : [];
-    })
-    .sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt)[0];
+export const useTitle = (titleId: string): ItemQuery<TitleRead> =>
+  selectLatestCopy<TitleRead>(
+    useQueryClient(),
+    getListTitlesInfiniteQueryKey(),
+    titleId,
+    useGetTitle(titleId),
+  );

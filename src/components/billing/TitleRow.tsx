@@ -36,7 +36,7 @@ interface Props {
 const TitleRow: FC<Props> = ({title, showsPatient, isAmountInCaption}) => {
   const navigation = useNavigation();
   const {formatMoney} = useFormatter();
-  const {getName, describeStatus} = useTitleLabels();
+  const {getName, describeDueDate, describeStatus} = useTitleLabels();
   const amount = formatMoney(getDisplayAmount(title));
 
   return (
@@ -62,6 +62,9 @@ const TitleRow: FC<Props> = ({title, showsPatient, isAmountInCaption}) => {
           {joinDetails(
             showsPatient && getName(title),
             isAmountInCaption && amount,
+            !showsPatient &&
+              title.status === 'overdue' &&
+              describeDueDate(title),
             describeStatus(title),
           )}
         </AppText>

@@ -9,6 +9,8 @@ interface TitleLabels {
   formatDay(date: string): string;
   /** "Crown · 2 of 4" */
   getName(title: TitleRead): string;
+  /** "Due today", "Was due January 3" or, once closed, "Due date: January 3" */
+  describeDueDate(title: TitleRead): string;
   /** "Due February 5", "6 days late" or "Paid December 4" */
   describeStatus(title: TitleRead): string;
 }
@@ -34,13 +36,17 @@ export const useTitleLabels = (): TitleLabels => {
         }),
     );
 
-  const describeDueDate = ({dueDate, overdueDayCount}: TitleRead): string => {
-    if (overdueDayCount > 0) {
-      return t('billing.daysLate', {count: overdueDayCount});
+  const describeDueDate = ({dueDate, status}: TitleRead): string => {
+    const date = formatDay(dueDate);
+    if (status === 'overdue') {
+      return t('billing.wasDueOn', {date});
+    }
+    if (status !== 'open') {
+      return t('billing.dueDateWas', {date});
     }
     return dueDate === today
       ? t('billing.dueToday')
-      : t('billing.dueOn', {date: formatDay(dueDate)});
+      : t('billing.dueOn', {date});
   };
 
   const describeStatus = (title: TitleRead): string => {
@@ -51,10 +57,12 @@ export const useTitleLabels = (): TitleLabels => {
       return t('billing.paidOn', {date: formatDay(title.paidAt)});
     }
     return joinDetails(
-      describeDueDate(title),
+      title.status === 'overdue'
+        ? t('billing.daysLate', {count: title.overdueDayCount})
+        : describeDueDate(title),
       title.balance !== title.amount && t('billing.partlyPaid'),
     );
   };
 
-  return {formatDay, getName, describeStatus};
+  return {formatDay, getName, describeDueDate, describeStatus};
 };

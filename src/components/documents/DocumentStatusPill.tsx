@@ -10,13 +10,15 @@ import type {IconName} from '../../types/icons';
 import Row from '../layout/Row';
 import Pill from '../Pill';
 
-type DisplayStatus = DocumentStatus | 'withdrawn' | 'accepted' | 'awaitingUser';
+type DisplayStatus =
+  DocumentStatus | 'withdrawn' | 'accepted' | 'awaitingUser' | 'awaitingAnswer';
 
 const APPEARANCES: Record<DisplayStatus, {tone: Tone; icon: IconName}> = {
   draft: {tone: 'neutral', icon: 'pencil-outline'},
   released: {tone: 'info', icon: 'eye-outline'},
   pending_signature: {tone: 'warning', icon: 'draw-pen'},
   awaitingUser: {tone: 'warning', icon: 'draw-pen'},
+  awaitingAnswer: {tone: 'info', icon: 'clock-outline'},
   signed: {tone: 'success', icon: 'check'},
   accepted: {tone: 'success', icon: 'check'},
   withdrawn: {tone: 'error', icon: 'cancel'},
@@ -31,6 +33,9 @@ const getDisplayStatus = (
   }
   if (document.acceptedAt) {
     return 'accepted';
+  }
+  if (document.type === 'quote') {
+    return 'awaitingAnswer';
   }
   return isPatient && document.canSign ? 'awaitingUser' : document.status;
 };

@@ -1,8 +1,8 @@
 export const billing = {
   installment: {
-    en: '{{number}} of {{total}}',
-    pt: '{{number}} de {{total}}',
-    es: '{{number}} de {{total}}',
+    en: '{{number}}\u00a0of\u00a0{{total}}',
+    pt: '{{number}}\u00a0de\u00a0{{total}}',
+    es: '{{number}}\u00a0de\u00a0{{total}}',
   },
   receipt: {en: 'Receipt', pt: 'Recibo', es: 'Recibo'},
   status: {
@@ -338,8 +338,8 @@ export const billing = {
     qrCode: {en: 'Pix QR code', pt: 'QR code do Pix', es: 'Código QR de Pix'},
     copy: {
       en: 'Copy Pix code',
-      pt: 'Copiar código Pix',
-      es: 'Copiar código Pix',
+      pt: 'Copiar Pix',
+      es: 'Copiar Pix',
     },
     copied: {
       en: 'Pix code copied',

@@ -132,9 +132,9 @@ export const documentActions = {
       es: 'Aún no hay una plantilla para esto',
     },
     askManager: {
-      en: "A manager can add one in the clinic's web console.",
-      pt: 'Um gestor pode cadastrar no painel web da clínica.',
-      es: 'Un gerente puede configurarlo en el panel web de la clínica.',
+      en: 'A manager can add one in the administration console.',
+      pt: 'Um gerente pode cadastrar um no painel de administração.',
+      es: 'Un gerente puede crear uno en el panel de administración.',
     },
   },
 };

@@ -110,7 +110,7 @@ export const documentLists = {
       emptyMessage: {
         en: 'Prescriptions, contracts, consents and quotes appear here. Tap + to add one.',
         pt: 'Receitas, contratos, consentimentos e orçamentos aparecem aqui. Toque em + para adicionar.',
-        es: 'Aquí aparecen recetas, contratos, consentimientos y presupuestos. Toca + para añadir uno.',
+        es: 'Aquí aparecen recetas, contratos, consentimientos y presupuestos. Toca + para agregar uno.',
       },
     },
   },

@@ -78,12 +78,12 @@ export const documentViewer = {
       title: {
         en: "Your guardian's signature",
         pt: 'Assinatura do responsável',
-        es: 'Firma de tu responsable',
+        es: 'Firma de tu tutor',
       },
       detail: {
         en: 'Until you turn 18, a parent or guardian signs your contracts',
         pt: 'Até você fazer 18 anos, um responsável assina seus contratos',
-        es: 'Hasta que cumplas 18 años, un responsable firma tus contratos',
+        es: 'Hasta que cumplas 18 años, tu madre, padre o tutor firma tus contratos',
       },
     },
   },
@@ -124,6 +124,6 @@ export const documentViewer = {
       pt: 'O documento poderá ser assinado e liberado depois desse preenchimento.',
       es: 'El documento se podrá firmar y entregar cuando se complete.',
     },
-    addCpf: {en: 'Add the CPF', pt: 'Informar o CPF', es: 'Añadir el CPF'},
+    addCpf: {en: 'Add the CPF', pt: 'Informar o CPF', es: 'Agregar el CPF'},
   },
 };

@@ -14,7 +14,7 @@ export const documents = {
   add: {
     en: 'Add a document',
     pt: 'Adicionar documento',
-    es: 'Añadir documento',
+    es: 'Agregar documento',
   },
   type: {
     procedure: {en: 'Procedure', pt: 'Procedimento', es: 'Procedimiento'},
@@ -59,6 +59,11 @@ export const documents = {
       en: 'Waiting for your signature',
       pt: 'Aguarda sua assinatura',
       es: 'Falta tu firma',
+    },
+    awaitingAnswer: {
+      en: 'Awaiting an answer',
+      pt: 'Aguarda resposta',
+      es: 'Respuesta pendiente',
     },
     signed: {en: 'Signed', pt: 'Assinado', es: 'Firmado'},
     accepted: {en: 'Accepted', pt: 'Aceito', es: 'Aceptado'},
@@ -130,6 +135,6 @@ export const documentsErrors = {
   guardian_required: {
     en: 'Under {{age}}, a parent or guardian does this for you.',
     pt: 'Para menores de {{age}} anos, isso é feito pelo responsável.',
-    es: 'Para menores de {{age}} años, esto lo hace su responsable.',
+    es: 'Para menores de {{age}} años, esto lo hace su madre, padre o tutor.',
   },
 };

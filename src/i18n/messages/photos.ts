@@ -1,6 +1,6 @@
 export const photos = {
   myPhotos: {en: 'My photos', pt: 'Minhas fotos', es: 'Mis fotos'},
-  add: {en: 'Add photos', pt: 'Adicionar fotos', es: 'Añadir fotos'},
+  add: {en: 'Add photos', pt: 'Adicionar fotos', es: 'Agregar fotos'},
   shared: {en: 'Shared', pt: 'Compartilhada', es: 'Compartida'},
   private: {en: 'Staff only', pt: 'Só a equipe', es: 'Solo el equipo'},
   pickFailed: {
@@ -23,7 +23,7 @@ export const photos = {
     staff: {
       en: 'Add photos, X-rays and exams. Only staff see them until you share them.',
       pt: 'Adicione fotos, radiografias e exames. Só a equipe vê até você compartilhar.',
-      es: 'Añade fotos, radiografías y exámenes. Solo los ve el equipo hasta que los compartas.',
+      es: 'Agrega fotos, radiografías y exámenes. Solo los ve el equipo hasta que los compartas.',
     },
     patient: {
       en: 'Photos and exams that the clinic shares with you appear here.',
@@ -59,7 +59,7 @@ export const photos = {
       deniedMessage: {
         en: 'Allow Prontia to read your photos to add them to the record.',
         pt: 'Permita que o Prontia acesse suas fotos para adicioná-las ao prontuário.',
-        es: 'Permite que Prontia acceda a tus fotos para añadirlas a la historia clínica.',
+        es: 'Permite que Prontia acceda a tus fotos para agregarlas a la historia clínica.',
       },
     },
   },
@@ -89,11 +89,11 @@ export const photos = {
       pt: 'Enviar {{count}} fotos',
       es: 'Subir {{count}} fotos',
     },
-    added_one: {en: 'Photo added', pt: 'Foto adicionada', es: 'Foto añadida'},
+    added_one: {en: 'Photo added', pt: 'Foto adicionada', es: 'Foto agregada'},
     added_other: {
       en: '{{count}} photos added',
       pt: '{{count}} fotos adicionadas',
-      es: '{{count}} fotos añadidas',
+      es: '{{count}} fotos agregadas',
     },
     status: {
       waiting: {

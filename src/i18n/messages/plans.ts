@@ -18,12 +18,12 @@ export const plans = {
   thisAppointment: {
     en: 'This visit',
     pt: 'Nesta consulta',
-    es: 'En esta consulta',
+    es: 'En esta cita',
   },
   otherAppointments: {
     en: 'Other visits',
     pt: 'Outras consultas',
-    es: 'Otras consultas',
+    es: 'Otras citas',
   },
   new: {en: 'New plan', pt: 'Novo plano', es: 'Nuevo plan'},
   edit: {en: 'Edit plan', pt: 'Editar plano', es: 'Editar plan'},
@@ -109,12 +109,12 @@ export const plans = {
     title: {
       en: 'Choose the visit',
       pt: 'Escolha a consulta',
-      es: 'Elige la consulta',
+      es: 'Elige la cita',
     },
     hint: {
       en: "Every plan starts from one of the patient's visits.",
       pt: 'Todo plano parte de uma consulta do paciente.',
-      es: 'Todo plan parte de una consulta del paciente.',
+      es: 'Todo plan parte de una cita del paciente.',
     },
   },
   teeth: {
@@ -232,7 +232,7 @@ export const plans = {
     saved: {en: 'Plan saved', pt: 'Plano salvo', es: 'Plan guardado'},
     restored: {
       en: "We kept the changes that you hadn't saved.",
-      pt: 'Guardamos as alterações que você não tinha salvado.',
+      pt: 'Guardamos as alterações que você não tinha salvo.',
       es: 'Conservamos los cambios que no habías guardado.',
     },
     withdrawsQuote: {
@@ -247,7 +247,7 @@ export const plans = {
     },
   },
   item: {
-    add: {en: 'Add item', pt: 'Adicionar item', es: 'Añadir ítem'},
+    add: {en: 'Add item', pt: 'Adicionar item', es: 'Agregar ítem'},
     edit: {en: 'Edit item', pt: 'Editar item', es: 'Editar ítem'},
     save: {en: 'Save item', pt: 'Salvar item', es: 'Guardar ítem'},
     remove: {en: 'Remove item', pt: 'Remover item', es: 'Quitar ítem'},
@@ -301,7 +301,7 @@ export const plans = {
       message: {
         en: 'You agree to this treatment for {{total}}. The clinic will arrange the visits and the payment with you.',
         pt: 'Você concorda com este tratamento por {{total}}. A clínica combinará com você as consultas e o pagamento.',
-        es: 'Aceptas este tratamiento por {{total}}. La clínica acordará contigo las consultas y el pago.',
+        es: 'Aceptas este tratamiento por {{total}}. La clínica acordará contigo las citas y el pago.',
       },
       success: {
         en: 'Quote accepted',
@@ -342,8 +342,8 @@ export const plans = {
       },
       message: {
         en: 'It disappears from your app. The clinic can send you a new one.',
-        pt: 'Ele sai do seu aplicativo. A clínica pode enviar um novo.',
-        es: 'Desaparecerá de tu aplicación. La clínica puede enviarte uno nuevo.',
+        pt: 'Ele sai do seu app. A clínica pode enviar um novo.',
+        es: 'Desaparecerá de tu app. La clínica puede enviarte uno nuevo.',
       },
     },
     staff: {
@@ -388,7 +388,7 @@ export const plans = {
     message: {
       en: "A procedure document is added to the record, and the patient can read it. This can't be undone.",
       pt: 'Um documento do procedimento entra no prontuário e o paciente poderá lê-lo. Não é possível desfazer.',
-      es: 'Se añade un documento del procedimiento a la historia clínica y el paciente podrá leerlo. No se puede deshacer.',
+      es: 'Se agrega un documento del procedimiento a la historia clínica y el paciente podrá leerlo. No se puede deshacer.',
     },
     action: {
       en: 'Mark as done',
@@ -459,7 +459,7 @@ export const plans = {
     billedMessage: {
       en: "Its installments without a payment are cancelled too. The plan can't be reopened.",
       pt: 'As parcelas sem pagamento também são canceladas. O plano não poderá ser reaberto.',
-      es: 'También se cancelan sus cuotas sin pagos. El plan no se podrá reabrir.',
+      es: 'También se anulan sus cuotas sin pagos. El plan no se podrá reabrir.',
     },
     success_zero: {
       en: 'Plan cancelled',
@@ -479,12 +479,12 @@ export const plans = {
     keptTitles_one: {
       en: "This installment has a payment, so it wasn't cancelled with the plan.",
       pt: 'Esta parcela tem pagamento, por isso não foi cancelada com o plano.',
-      es: 'Esta cuota tiene un pago, por eso no se canceló con el plan.',
+      es: 'Esta cuota tiene un pago, por eso no se anuló con el plan.',
     },
     keptTitles_other: {
       en: "These installments have payments, so they weren't cancelled with the plan.",
       pt: 'Estas parcelas têm pagamentos, por isso não foram canceladas com o plano.',
-      es: 'Estas cuotas tienen pagos, por eso no se cancelaron con el plan.',
+      es: 'Estas cuotas tienen pagos, por eso no se anularon con el plan.',
     },
   },
 };
@@ -498,7 +498,7 @@ export const plansErrors = {
   plan_empty: {
     en: 'Add at least one item to the plan.',
     pt: 'Adicione pelo menos um item ao plano.',
-    es: 'Añade al menos un ítem al plan.',
+    es: 'Agrega al menos un ítem al plan.',
   },
   quote_stale: {
     en: 'The clinic has changed this quote. Review it again.',

@@ -30,6 +30,7 @@ const BillingScreen: FC<ScreenProps<'Billing'>> = ({navigation}) => {
     status,
     patientId: patient?.id,
   });
+  const isEmpty = query.data?.pages[0]?.items.length === 0;
 
   const headerActions = (
     <>
@@ -69,7 +70,7 @@ const BillingScreen: FC<ScreenProps<'Billing'>> = ({navigation}) => {
               onClearPatient={() => setPatient(undefined)}
             />
             {isLoadingTotals && <CardSkeleton contentHeight={60} />}
-            {totals && <TitleTotalsCard totals={totals} />}
+            {totals && !isEmpty && <TitleTotalsCard totals={totals} />}
           </>
         }
         getSectionTitle={title => t(`billing.section.${title.status}`)}

@@ -1,7 +1,8 @@
-import {type FC, useEffect, useState} from 'react';
+import type {FC} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useCreateTitle} from '../../api/generated/billing';
+import {MAX_SHORT_TEXT_LENGTH} from '../../api/limits';
 import AmountField from '../../components/form/AmountField';
 import DateField from '../../components/form/DateField';
 import DiscardGuard from '../../components/form/DiscardGuard';
@@ -20,7 +21,6 @@ import {parseAmount} from '../../utils/money';
 const NewTitleScreen: FC<ScreenProps<'NewTitle'>> = ({navigation, route}) => {
   const {t} = useTranslation();
   const today = useToday();
-  const [createdTitleId, setCreatedTitleId] = useState<string>();
   const form = useForm({
     defaultValues: {
       patient: route.params.patient ?? null,
@@ -32,15 +32,8 @@ const NewTitleScreen: FC<ScreenProps<'NewTitle'>> = ({navigation, route}) => {
   const creation = useWrite(useCreateTitle(), {
     form,
     successMessage: t('billing.newTitle.created'),
-    onSuccess: title => setCreatedTitleId(title.id),
+    onSuccess: ({id}) => navigation.replace('Title', {titleId: id}),
   });
-
-  // Leaving in an effect lets DiscardGuard render as released first.
-  useEffect(() => {
-    if (createdTitleId) {
-      navigation.replace('Title', {titleId: createdTitleId});
-    }
-  }, [createdTitleId, navigation]);
 
   const submitForm = form.handleSubmit(
     ({patient, amount, ...values}) =>
@@ -80,7 +73,7 @@ const NewTitleScreen: FC<ScreenProps<'NewTitle'>> = ({navigation, route}) => {
             hint={t('billing.newTitle.descriptionHint')}
             icon="text-box-outline"
             isRequired
-            maxLength={200}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('amount')}
@@ -100,7 +93,7 @@ const NewTitleScreen: FC<ScreenProps<'NewTitle'>> = ({navigation, route}) => {
         </Card>
       </ScrollContent>
       <DiscardGuard
-        hasUnsavedInput={form.formState.isDirty && !createdTitleId}
+        hasUnsavedInput={form.formState.isDirty && !creation.isPending}
       />
     </Screen>
   );

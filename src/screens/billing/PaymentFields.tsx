@@ -2,13 +2,13 @@ import type {FC} from 'react';
 import {type Control, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {PaymentMethod, type TitleRead} from '../../api/generated/api.schemas';
+import SummaryPanel from '../../components/billing/SummaryPanel';
 import AmountField from '../../components/form/AmountField';
 import ChipField from '../../components/form/ChipField';
 import DateField from '../../components/form/DateField';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useToday} from '../../hooks/useNow';
 import {convertFromCents, convertToCents, parseAmount} from '../../utils/money';
-import SummaryPanel from './SummaryPanel';
 
 export interface PaymentValues {
   amount: string;

@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {PaymentRead} from '../../api/generated/api.schemas';
 import {useReversePayment} from '../../api/generated/billing';
+import {MAX_SHORT_TEXT_LENGTH} from '../../api/limits';
 import TextField from '../../components/form/TextField';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import WriteButton from '../../components/WriteButton';
@@ -49,7 +50,7 @@ const ReversePaymentButton: FC<{payment: PaymentRead}> = ({payment}) => {
           label={t('billing.reversal.reason')}
           icon="text-box-outline"
           isRequired
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
           enterKeyHint="done"
         />
       </ConfirmSheet>

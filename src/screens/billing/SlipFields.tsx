@@ -1,15 +1,14 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_SHORT_TEXT_LENGTH} from '../../api/limits';
+import SummaryPanel from '../../components/billing/SummaryPanel';
 import Skeleton from '../../components/feedback/Skeleton';
 import Input from '../../components/form/Input';
 import IconButton from '../../components/IconButton';
 import {useDevice} from '../../context/DeviceContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {countDigits, SLIP_DIGIT_COUNT} from './slipLine';
-import SummaryPanel from './SummaryPanel';
 import type {SlipPreview} from './useSlipPreview';
-
-const MAX_TEXT_LENGTH = 200;
 
 interface Props extends SlipPreview {
   slipLine: string;
@@ -28,7 +27,9 @@ const SlipFields: FC<Props> = ({
   const {clipboard} = useDevice();
 
   const pasteLine = async (): Promise<void> =>
-    onChange((await clipboard.getString()).trim().slice(0, MAX_TEXT_LENGTH));
+    onChange(
+      (await clipboard.getString()).trim().slice(0, MAX_SHORT_TEXT_LENGTH),
+    );
 
   return (
     <>
@@ -44,7 +45,7 @@ const SlipFields: FC<Props> = ({
         inputMode="numeric"
         autoCorrect={false}
         multiline
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         trailing={
           <IconButton
             icon="content-paste"

@@ -27,14 +27,7 @@ interface Props {
 const TitleHeading: FC<Props> = ({title, showsBalance}) => {
   const {t} = useTranslation();
   const {formatMoney} = useFormatter();
-  const {formatDay, getName, describeStatus} = useTitleLabels();
-  const date = formatDay(title.dueDate);
-  const dueDateTexts: Record<TitleStatus, string> = {
-    open: describeStatus(title),
-    overdue: t('billing.wasDueOn', {date}),
-    paid: t('billing.dueDateWas', {date}),
-    cancelled: t('billing.dueDateWas', {date}),
-  };
+  const {getName, describeDueDate} = useTitleLabels();
 
   return (
     <Column>
@@ -51,7 +44,7 @@ const TitleHeading: FC<Props> = ({title, showsBalance}) => {
       <AppText variant="caption" color="secondaryText">
         {joinDetails(
           showsBalance && formatMoney(title.balance),
-          dueDateTexts[title.status],
+          describeDueDate(title),
         )}
       </AppText>
     </Column>

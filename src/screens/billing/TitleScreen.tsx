@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useTitle} from '../../api/titleQueries';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
 import ListSkeleton from '../../components/feedback/ListSkeleton';
 import QueryView from '../../components/feedback/QueryView';
@@ -10,7 +11,6 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import type {ScreenProps} from '../../types/navigation';
 import RecordPaymentButton from './RecordPaymentButton';
 import TitleDetails from './TitleDetails';
-import {useTitle} from './useTitle';
 
 const TitleScreen: FC<ScreenProps<'Title'>> = ({route}) => {
   const {t} = useTranslation();

@@ -7,10 +7,10 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Column from '../../components/layout/Column';
-import {useImageFile} from '../../components/photos/useImageFile';
 import {usePhotoDescription} from '../../components/photos/usePhotoDescription';
 import {useTheme} from '../../context/ThemeContext';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useImageFile} from '../../hooks/useImageFile';
 import {spacing} from '../../theme/tokens';
 import ZoomableImage from './ZoomableImage';
 
@@ -20,7 +20,12 @@ const PhotoView: FC<{photo: AttachmentRead}> = ({photo}) => {
   const {colors} = useTheme();
   const getErrorMessage = useErrorMessage();
   const describePhoto = usePhotoDescription();
-  const {data: uri, error, isPending, refetch} = useImageFile(photo.imagePath);
+  const {
+    data: uri,
+    error,
+    isPending,
+    refetch,
+  } = useImageFile(photo.imagePath, 'jpg');
 
   return (
     <Column fills style={{backgroundColor: colors.media}}>

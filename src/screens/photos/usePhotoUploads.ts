@@ -1,10 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
 import uuid from 'react-native-uuid';
-import {getErrorCode} from '../../api/errors';
 import {
   updateAttachment,
   uploadAttachment,
 } from '../../api/generated/attachments';
+import {upsertRow} from '../../api/upsertRow';
 import {useDevice} from '../../context/DeviceContext';
 import type {PickedImage} from '../../device/files';
 import type {RouteParams} from '../../types/navigation';
@@ -29,6 +29,12 @@ interface PhotoUploads {
   /** Sends the remaining photos in order, and rejects at the first failure. */
   sendUploads(details: PhotoDetails): Promise<void>;
 }
+
+const getDetails = ({label, teeth, isShared}: PhotoDetails): PhotoDetails => ({
+  label,
+  teeth,
+  isShared,
+});
 
 export const usePhotoUploads = ({
   patient,
@@ -60,22 +66,20 @@ export const usePhotoUploads = ({
     details: PhotoDetails,
   ): Promise<void> => {
     const file = await files.createUploadPart(uri, mimeType);
-    try {
-      await uploadAttachment(
-        {id, file, patientId: patient.id, appointmentId, ...details},
-        {
-          timeout: UPLOAD_TIMEOUT_MS,
-          onUploadProgress: ({progress = 0}) => updateUpload(id, {progress}),
-        },
-        abortController.current?.signal,
-      );
-    } catch (error) {
-      if (getErrorCode(error) !== 'id_conflict') {
-        throw error;
-      }
-      // An earlier attempt was stored although its response was lost, and `details` changed since.
-      await updateAttachment(id, details);
-    }
+    await upsertRow({
+      content: getDetails(details),
+      getContent: getDetails,
+      createRow: () =>
+        uploadAttachment(
+          {id, file, patientId: patient.id, appointmentId, ...details},
+          {
+            timeout: UPLOAD_TIMEOUT_MS,
+            onUploadProgress: ({progress = 0}) => updateUpload(id, {progress}),
+          },
+          abortController.current?.signal,
+        ),
+      updateRow: () => updateAttachment(id, details),
+    });
   };
 
   const sendUploads = async (details: PhotoDetails): Promise<void> => {

@@ -1,6 +1,5 @@
 import type {FC, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getErrorCode} from '../../api/errors';
 import type {PlanRead} from '../../api/generated/api.schemas';
 import {usePlan} from '../../api/planQueries';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
@@ -37,18 +36,16 @@ const PlanScreen: FC<ScreenProps<'Plan'>> = ({route}) => {
   const {t} = useTranslation();
   const isStaff = useAudience() === 'staff';
   const query = usePlan(route.params.planId);
-  // A patient's cached copy outlives a plan that returned to draft.
-  const visiblePlan =
-    getErrorCode(query.error) === 'not_found' ? undefined : query.data;
-  const mainAction = visiblePlan && renderMainAction(visiblePlan);
+  const loadedPlan = query.data;
+  const mainAction = loadedPlan && renderMainAction(loadedPlan);
 
   return (
     <Screen
       header={
-        isStaff && visiblePlan ? (
+        isStaff && loadedPlan ? (
           <Header
-            title={visiblePlan.patientName}
-            actions={<PlanMenu plan={visiblePlan} />}
+            title={loadedPlan.patientName}
+            actions={<PlanMenu plan={loadedPlan} />}
           />
         ) : (
           <Header title={t('plans.title')} />
@@ -56,10 +53,8 @@ const PlanScreen: FC<ScreenProps<'Plan'>> = ({route}) => {
       }
       dataUpdatedAt={query.dataUpdatedAt}
       footer={
-        visiblePlan &&
-        mainAction && (
-          <TotalBar total={visiblePlan.total}>{mainAction}</TotalBar>
-        )
+        loadedPlan &&
+        mainAction && <TotalBar total={loadedPlan.total}>{mainAction}</TotalBar>
       }>
       <QueryView
         query={query}

@@ -4,11 +4,11 @@ import {useListIssuers} from '../../../api/generated/clinics';
 import {useListDocumentTemplates} from '../../../api/generated/documents';
 import {DOCUMENT_ICONS} from '../../../components/documents/documentIcons';
 import EmptyState from '../../../components/feedback/EmptyState';
+import FormFallback from '../../../components/form/FormFallback';
 import Header from '../../../components/layout/Header';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import type {ScreenProps} from '../../../types/navigation';
-import FormFallback from '../FormFallback';
 import IssueForm from './IssueForm';
 
 const IssueDocumentScreen: FC<ScreenProps<'IssueDocument'>> = props => {

@@ -1,10 +1,13 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PATIENT_DOCUMENTS_QUERY} from '../../../api/documentQueries';
 import EmptyState from '../../../components/feedback/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Header from '../../../components/layout/Header';
 import Screen from '../../../components/layout/Screen';
 import SearchBar from '../../../components/SearchBar';
+import {useFetchAllPages} from '../../../hooks/useFetchAllPages';
 import {
   type DocumentTab,
   getDefaultTab,
@@ -12,24 +15,27 @@ import {
 } from './documentFilters';
 import DocumentTabs from './DocumentTabs';
 import MyDocumentList from './MyDocumentList';
-import {usePatientDocuments} from './usePatientDocuments';
 
 const MyDocumentsScreen: FC = () => {
   const {t} = useTranslation();
-  const {documents, dataUpdatedAt, isFetching} = usePatientDocuments();
+  const query = useInfiniteQuery(PATIENT_DOCUMENTS_QUERY);
+  const documents = query.data?.pages.flatMap(page => page.items) ?? [];
   const [selectedTab, setSelectedTab] = useState<DocumentTab>();
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
-  const tab = selectedTab ?? getDefaultTab(documents ?? []);
+  const tab = selectedTab ?? getDefaultTab(documents);
+
+  // Tab counts and search cover all of the patient's documents.
+  useFetchAllPages(query);
 
   // The default becomes the selection once the data is current, so a refetch never switches tabs.
-  if (!selectedTab && documents?.length && !isFetching) {
+  if (!selectedTab && documents.length > 0 && !query.isFetching) {
     setSelectedTab(tab);
   }
 
   return (
     <Screen
-      dataUpdatedAt={dataUpdatedAt}
+      dataUpdatedAt={query.dataUpdatedAt}
       header={
         <>
           <Header
@@ -66,7 +72,7 @@ const MyDocumentsScreen: FC = () => {
         />
       ) : (
         <DocumentTabs
-          documents={documents ?? []}
+          documents={documents}
           tab={tab}
           onChange={setSelectedTab}
         />

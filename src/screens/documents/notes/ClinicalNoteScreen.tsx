@@ -1,17 +1,18 @@
-import type {ComponentProps, FC} from 'react';
+import {type ComponentProps, type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import uuid from 'react-native-uuid';
+import {useDocument} from '../../../api/documentQueries';
+import FormFallback from '../../../components/form/FormFallback';
 import Header from '../../../components/layout/Header';
 import Screen from '../../../components/layout/Screen';
 import {useDraft} from '../../../hooks/useDraft';
 import type {ScreenProps} from '../../../types/navigation';
-import FormFallback from '../FormFallback';
-import {useDocument} from '../useDocument';
 import NoteForm from './NoteForm';
-import {EMPTY_MEDICINE, type NoteDraft} from './noteValues';
+import {convertToValues, EMPTY_MEDICINE, type NoteValues} from './noteValues';
 
 interface ExistingNoteProps extends Omit<
   ComponentProps<typeof NoteForm>,
-  'savedContent'
+  'savedValues'
 > {
   documentId: string;
 }
@@ -22,7 +23,7 @@ const ExistingNoteForm: FC<ExistingNoteProps> = ({
 }) => {
   const query = useDocument(documentId);
   return query.data ? (
-    <NoteForm {...formProps} savedContent={query.data} />
+    <NoteForm {...formProps} savedValues={convertToValues(query.data)} />
   ) : (
     <FormFallback header={formProps.header} query={query} />
   );
@@ -33,7 +34,16 @@ const ClinicalNoteScreen: FC<ScreenProps<'ClinicalNoteForm'>> = ({
 }) => {
   const {t} = useTranslation();
   const {patient, type, documentId} = params;
-  const draft = useDraft<NoteDraft>(`note/${patient.id}/${documentId ?? type}`);
+  const draft = useDraft<NoteValues>(
+    `note/${patient.id}/${documentId ?? type}`,
+  );
+  const [emptyValues] = useState(() =>
+    convertToValues({
+      id: uuid.v4(),
+      title: t(`documents.type.${type}`),
+      medicines: type === 'prescription' ? [EMPTY_MEDICINE] : null,
+    }),
+  );
   const header = (
     <Header
       title={t(documentId ? 'documents.note.edit' : `documents.new.${type}`)}
@@ -47,15 +57,7 @@ const ClinicalNoteScreen: FC<ScreenProps<'ClinicalNoteForm'>> = ({
   if (documentId) {
     return <ExistingNoteForm {...formProps} documentId={documentId} />;
   }
-  return (
-    <NoteForm
-      {...formProps}
-      savedContent={{
-        title: t(`documents.type.${type}`),
-        medicines: type === 'prescription' ? [EMPTY_MEDICINE] : null,
-      }}
-    />
-  );
+  return <NoteForm {...formProps} savedValues={emptyValues} />;
 };
 
 export default ClinicalNoteScreen;

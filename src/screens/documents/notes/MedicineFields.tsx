@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {type Control, useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {MAX_SHORT_TEXT_LENGTH} from '../../../api/limits';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import TextField from '../../../components/form/TextField';
@@ -8,8 +9,9 @@ import IconButton from '../../../components/IconButton';
 import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
-import {MAX_MEDICINE_COUNT, MAX_SHORT_TEXT_LENGTH} from '../limits';
 import {EMPTY_MEDICINE, type NoteValues} from './noteValues';
+
+const MAX_MEDICINE_COUNT = 30;
 
 const MedicineFields: FC<{control: Control<NoteValues>}> = ({control}) => {
   const {t} = useTranslation();

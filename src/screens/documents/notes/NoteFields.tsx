@@ -1,6 +1,8 @@
 import type {FC} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useGetPatient} from '../../../api/generated/patients';
+import {MAX_SHORT_TEXT_LENGTH} from '../../../api/limits';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Notice from '../../../components/feedback/Notice';
@@ -8,9 +10,9 @@ import TextField from '../../../components/form/TextField';
 import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
+import ClinicalAlerts from '../../../components/patients/ClinicalAlerts';
 import {useMembership} from '../../../state/session';
 import type {RouteParams} from '../../../types/navigation';
-import {MAX_SHORT_TEXT_LENGTH} from '../limits';
 import MedicineFields from './MedicineFields';
 import type {NoteValues} from './noteValues';
 import VitalSignFields from './VitalSignFields';
@@ -25,6 +27,7 @@ interface Props extends Pick<
 const NoteFields: FC<Props> = ({control, patient, type}) => {
   const {t} = useTranslation();
   const {platform} = useMembership().clinic;
+  const alerts = useGetPatient(patient.id).data?.alerts;
   const isPrescription = type === 'prescription';
   const bodyField = (
     <TextField
@@ -48,6 +51,7 @@ const NoteFields: FC<Props> = ({control, patient, type}) => {
             <AppText variant="heading">{patient.name}</AppText>
           </Column>
         </Row>
+        <ClinicalAlerts alerts={alerts} />
         <TextField
           control={control}
           name="title"

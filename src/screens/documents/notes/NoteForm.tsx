@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {type FC, type ReactNode, useState} from 'react';
+import type {FC, ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
-import type {DocumentUpdate} from '../../../api/generated/api.schemas';
+import type {DocumentRead} from '../../../api/generated/api.schemas';
+import {releaseDocument} from '../../../api/generated/documents';
+import DraftAutosave from '../../../components/form/DraftAutosave';
 import Row from '../../../components/layout/Row';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
@@ -15,71 +17,57 @@ import {useWrite} from '../../../hooks/useWrite';
 import type {RouteParams} from '../../../types/navigation';
 import {showToast} from '../../../utils/toast';
 import ReleaseSheet from '../ReleaseSheet';
-import LocalDraftNotice from './LocalDraftNotice';
 import NoteFields from './NoteFields';
-import {convertToContent, convertToValues, type NoteDraft} from './noteValues';
+import type {NoteValues} from './noteValues';
 import {saveNote} from './saveNote';
 
 interface Props {
   params: RouteParams['ClinicalNoteForm'];
   header: ReactNode;
-  /** The server's draft, or the content of an empty note. */
-  savedContent: DocumentUpdate;
+  /** The server's draft, or an empty note. */
+  savedValues: NoteValues;
   /** Already loaded from the device. */
-  draft: Draft<NoteDraft>;
+  draft: Draft<NoteValues>;
 }
 
-const NoteForm: FC<Props> = ({params, header, savedContent, draft}) => {
+const NoteForm: FC<Props> = ({params, header, savedValues, draft}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const sheet = useDisclosure();
   const {patient, type} = params;
-  const savedValues = convertToValues(savedContent);
-  const form = useForm({
-    defaultValues: draft.storedValue?.values ?? savedValues,
-  });
-  const [documentId, setDocumentId] = useState(
-    () => draft.storedValue?.documentId ?? params.documentId ?? uuid.v4(),
-  );
+  const form = useForm({defaultValues: draft.storedValue ?? savedValues});
 
-  const saving = useWrite(
-    {mutateAsync: saveNote},
-    {
-      form,
-      onSuccess: async (_document, {shouldRelease}) => {
-        await draft.deleteDraft();
-        showToast(
-          'success',
-          t(
-            shouldRelease
-              ? 'documents.release.success'
-              : 'documents.note.saved',
-          ),
-        );
-        navigation.goBack();
-      },
-      onRejection: {
-        // A release that seemed to fail has succeeded. Saving again creates another note.
-        document_frozen: () => {
-          setDocumentId(uuid.v4());
-          showToast('error', t('errors.id_conflict'));
-        },
+  const writeOptions = {
+    form,
+    onSuccess: async () => {
+      await draft.deleteDraft();
+      navigation.goBack();
+    },
+    onRejection: {
+      // A release that seemed to fail has succeeded. Saving again creates another note.
+      document_frozen: () => {
+        form.setValue('id', uuid.v4());
+        showToast('error', t('errors.id_conflict'));
       },
     },
+  };
+  const saveValues = (values: NoteValues): Promise<DocumentRead> =>
+    saveNote(params, values);
+  const saving = useWrite(
+    {mutateAsync: saveValues},
+    {...writeOptions, successMessage: t('documents.note.saved')},
+  );
+  const release = useWrite(
+    {
+      mutateAsync: async (values: NoteValues) =>
+        releaseDocument((await saveValues(values)).id),
+    },
+    {...writeOptions, successMessage: t('documents.release.success')},
   );
 
-  const submitNote = (shouldRelease: boolean): Promise<boolean> => {
+  const confirmRelease = (): void => {
     sheet.close();
-    return saving.submit({
-      request: {
-        ...convertToContent(form.getValues()),
-        id: documentId,
-        patientId: patient.id,
-        type,
-      },
-      isNew: documentId !== params.documentId,
-      shouldRelease,
-    });
+    release.submit(form.getValues());
   };
 
   const askToRelease = (): void => {
@@ -95,32 +83,34 @@ const NoteForm: FC<Props> = ({params, header, savedContent, draft}) => {
           <WriteButton
             variant="tonal"
             label={t('documents.note.saveDraft')}
-            isDisabled={saving.isPending}
-            onPress={form.handleSubmit(() => submitNote(false))}
+            isPending={saving.isPending}
+            isDisabled={release.isPending}
+            onPress={form.handleSubmit(saving.submit)}
             style={styles.action}
           />
           <WriteButton
             label={t('documents.release.confirm')}
-            isPending={saving.isPending}
+            isPending={release.isPending}
+            isDisabled={saving.isPending}
             onPress={form.handleSubmit(askToRelease)}
             style={styles.action}
           />
         </Row>
       }>
       <ScrollContent>
-        <NoteFields control={form.control} patient={patient} type={type} />
-        <LocalDraftNotice
+        <DraftAutosave
           form={form}
           savedValues={savedValues}
-          documentId={documentId}
           draft={draft}
+          restoredMessage={t('documents.note.restored')}
         />
+        <NoteFields control={form.control} patient={patient} type={type} />
       </ScrollContent>
       <ReleaseSheet
         sheet={sheet}
         patientName={patient.name}
-        isPending={saving.isPending}
-        onConfirm={() => submitNote(true)}
+        isPending={release.isPending}
+        onConfirm={confirmRelease}
       />
     </Screen>
   );

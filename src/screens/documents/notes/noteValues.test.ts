@@ -1,6 +1,6 @@
 import {convertToContent, convertToValues} from './noteValues';
 
-const EMPTY_VALUES = convertToValues({title: 'Evaluation'});
+const EMPTY_VALUES = convertToValues({id: 'note', title: 'Evaluation'});
 
 it.each(['36,5', '36.5', ' 36,5 '])('reads "%s" as a decimal', text => {
   const values = {

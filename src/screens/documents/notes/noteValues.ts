@@ -5,6 +5,8 @@ import type {
 import {VITAL_SIGNS, type VitalSignName} from '../vitalSigns';
 
 export interface NoteValues {
+  /** Generated in the app for a new note, and kept in its draft, so that no retry duplicates it. */
+  id: string;
   title: string;
   body: string;
   /** As typed, with a decimal point or comma. */
@@ -12,15 +14,12 @@ export interface NoteValues {
   medicines: Medicine[];
 }
 
-/** Unsent input. `documentId` is the id under which the server stores it. */
-export interface NoteDraft {
-  documentId: string;
-  values: NoteValues;
-}
-
 export const EMPTY_MEDICINE: Medicine = {name: '', dose: '', directions: ''};
 
-export const convertToValues = (content: DocumentUpdate): NoteValues => ({
+export const convertToValues = (
+  content: DocumentUpdate & {id: string},
+): NoteValues => ({
+  id: content.id,
   title: content.title ?? '',
   body: content.body ?? '',
   vitalSigns: Object.fromEntries(
@@ -36,11 +35,16 @@ export const convertToContent = (values: NoteValues): DocumentUpdate => {
   const measurements = Object.entries(values.vitalSigns)
     .filter(([, text]) => text.trim())
     .map(([name, text]) => [name, Number(text.replace(',', '.'))]);
+  const medicines = values.medicines.map(({name, dose, directions}) => ({
+    name: name.trim(),
+    dose: dose.trim(),
+    directions: directions.trim(),
+  }));
   return {
-    title: values.title,
+    title: values.title.trim(),
     body: values.body.trim() || null,
     vitalSigns:
       measurements.length > 0 ? Object.fromEntries(measurements) : null,
-    medicines: values.medicines.length > 0 ? values.medicines : null,
+    medicines: medicines.length > 0 ? medicines : null,
   };
 };

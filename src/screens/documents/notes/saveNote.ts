@@ -1,41 +1,26 @@
-import {getErrorCode} from '../../../api/errors';
-import type {
-  DocumentCreate,
-  DocumentRead,
-} from '../../../api/generated/api.schemas';
-import {
-  createDocument,
-  releaseDocument,
-  updateDocument,
-} from '../../../api/generated/documents';
+import type {DocumentRead} from '../../../api/generated/api.schemas';
+import {createDocument, updateDocument} from '../../../api/generated/documents';
+import {upsertRow} from '../../../api/upsertRow';
+import type {RouteParams} from '../../../types/navigation';
+import {convertToContent, convertToValues, type NoteValues} from './noteValues';
 
-export interface NoteSubmission {
-  request: DocumentCreate & {id: string};
-  isNew: boolean;
-  shouldRelease: boolean;
-}
-
-const createOrUpdateDraft = async (
-  request: NoteSubmission['request'],
+/** Stores `values` as a draft document. */
+export const saveNote = (
+  {patient, type, documentId}: RouteParams['ClinicalNoteForm'],
+  values: NoteValues,
 ): Promise<DocumentRead> => {
-  try {
-    return await createDocument(request);
-  } catch (error) {
-    // An earlier attempt was stored although it seemed to fail, and the text has changed since.
-    if (getErrorCode(error) === 'id_conflict') {
-      return updateDocument(request.id, request);
-    }
-    throw error;
-  }
-};
+  const {id} = values;
+  const content = convertToContent(values);
+  const updateRow = (): Promise<DocumentRead> => updateDocument(id, content);
 
-export const saveNote = async ({
-  request,
-  isNew,
-  shouldRelease,
-}: NoteSubmission): Promise<DocumentRead> => {
-  const document = isNew
-    ? await createOrUpdateDraft(request)
-    : await updateDocument(request.id, request);
-  return shouldRelease ? releaseDocument(document.id) : document;
+  if (id === documentId) {
+    return updateRow();
+  }
+  return upsertRow({
+    content,
+    getContent: document => convertToContent(convertToValues(document)),
+    createRow: () =>
+      createDocument({...content, id, patientId: patient.id, type}),
+    updateRow,
+  });
 };

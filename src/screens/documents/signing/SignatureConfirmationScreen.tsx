@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDocument} from '../../../api/documentQueries';
 import Button from '../../../components/Button';
 import CardSkeleton from '../../../components/feedback/CardSkeleton';
 import EmptyState from '../../../components/feedback/EmptyState';
@@ -9,7 +10,6 @@ import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import {useMembership} from '../../../state/session';
 import type {ScreenProps} from '../../../types/navigation';
-import {useDocument} from '../useDocument';
 import DocumentSummaryCard from '../viewer/DocumentSummaryCard';
 
 const SignatureConfirmationScreen: FC<ScreenProps<'SignatureConfirmation'>> = ({

@@ -1,9 +1,9 @@
 import {type FC, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDocument} from '../../../api/documentQueries';
+import FormFallback from '../../../components/form/FormFallback';
 import Header from '../../../components/layout/Header';
 import type {ScreenProps} from '../../../types/navigation';
-import FormFallback from '../FormFallback';
-import {useDocument} from '../useDocument';
 import SignatureForm from './SignatureForm';
 
 const SignaturePadScreen: FC<ScreenProps<'SignaturePad'>> = ({

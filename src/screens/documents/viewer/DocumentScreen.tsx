@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getErrorCode} from '../../../api/errors';
+import {useDocument} from '../../../api/documentQueries';
 import CardSkeleton from '../../../components/feedback/CardSkeleton';
 import ClinicTimeNotice from '../../../components/feedback/ClinicTimeNotice';
 import QueryView from '../../../components/feedback/QueryView';
@@ -8,35 +8,33 @@ import Header from '../../../components/layout/Header';
 import Screen from '../../../components/layout/Screen';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import type {ScreenProps} from '../../../types/navigation';
-import {useDocument} from '../useDocument';
 import DocumentContent from './DocumentContent';
 import DocumentFooter from './DocumentFooter';
 import DocumentHeader from './DocumentHeader';
 import DocumentSummaryCard from './DocumentSummaryCard';
 import DraftActions from './DraftActions';
 import MissingValuesNotice from './MissingValuesNotice';
+import QuotedPlanCard from './QuotedPlanCard';
 import WithdrawButton from './WithdrawButton';
 
 const DocumentScreen: FC<ScreenProps<'Document'>> = ({route}) => {
   const {t} = useTranslation();
   const query = useDocument(route.params.documentId);
-  // The cached copy of a document that was withdrawn or deleted offers no action.
-  const available =
-    getErrorCode(query.error) === 'not_found' ? undefined : query.data;
+  const loadedDocument = query.data;
 
   return (
     <Screen
       header={
-        available ? (
-          <DocumentHeader document={available} />
+        loadedDocument ? (
+          <DocumentHeader document={loadedDocument} />
         ) : (
           <Header title={t('documents.document')} />
         )
       }
       dataUpdatedAt={query.dataUpdatedAt}
       footer={
-        (available?.canSign || available?.canRelease) && (
-          <DocumentFooter document={available} />
+        (loadedDocument?.canSign || loadedDocument?.canRelease) && (
+          <DocumentFooter document={loadedDocument} />
         )
       }>
       <QueryView
@@ -53,6 +51,7 @@ const DocumentScreen: FC<ScreenProps<'Document'>> = ({route}) => {
               <MissingValuesNotice document={document} />
             )}
             <DocumentSummaryCard document={document} />
+            {document.type === 'quote' && <QuotedPlanCard quote={document} />}
             <ClinicTimeNotice />
             <DocumentContent document={document} />
             {document.canEdit && <DraftActions document={document} />}

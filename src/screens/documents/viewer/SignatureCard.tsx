@@ -6,8 +6,8 @@ import AppText from '../../../components/AppText';
 import Skeleton from '../../../components/feedback/Skeleton';
 import Card from '../../../components/layout/Card';
 import Column from '../../../components/layout/Column';
-import {useImageFile} from '../../../components/photos/useImageFile';
 import {useStyles} from '../../../context/ThemeContext';
+import {useImageFile} from '../../../hooks/useImageFile';
 import type {Theme} from '../../../theme/theme';
 import {radii} from '../../../theme/tokens';
 
@@ -16,7 +16,7 @@ const IMAGE_HEIGHT = 112;
 const SignatureCard: FC<{signature: SignatureRead}> = ({signature}) => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {data: uri, isLoading} = useImageFile(signature.imagePath);
+  const {data: uri, isLoading} = useImageFile(signature.imagePath, 'png');
 
   return (
     <Card>

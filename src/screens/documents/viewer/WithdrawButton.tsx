@@ -2,12 +2,12 @@ import type {FC} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useWithdrawDocument} from '../../../api/generated/documents';
+import {MAX_SHORT_TEXT_LENGTH} from '../../../api/limits';
 import TextField from '../../../components/form/TextField';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import WriteButton from '../../../components/WriteButton';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useWrite} from '../../../hooks/useWrite';
-import {MAX_SHORT_TEXT_LENGTH} from '../limits';
 
 const WithdrawButton: FC<{documentId: string}> = ({documentId}) => {
   const {t} = useTranslation();

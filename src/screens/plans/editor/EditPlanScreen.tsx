@@ -1,10 +1,8 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlan} from '../../../api/planQueries';
-import CardSkeleton from '../../../components/feedback/CardSkeleton';
-import QueryView from '../../../components/feedback/QueryView';
+import FormFallback from '../../../components/form/FormFallback';
 import Header from '../../../components/layout/Header';
-import Screen from '../../../components/layout/Screen';
 import {useDraft} from '../../../hooks/useDraft';
 import type {ScreenProps} from '../../../types/navigation';
 import PlanEditor from './PlanEditor';
@@ -19,20 +17,14 @@ const EditPlanScreen: FC<ScreenProps<'EditPlan'>> = ({navigation, route}) => {
 
   if (!plan || draft.storedValue === undefined) {
     return (
-      <Screen header={<Header title={t('plans.edit')} />}>
-        <QueryView
-          query={query}
-          skeleton={<CardSkeleton contentHeight={130} />}>
-          {() => null}
-        </QueryView>
-      </Screen>
+      <FormFallback header={<Header title={t('plans.edit')} />} query={query} />
     );
   }
   return (
     <PlanEditor
       patient={{id: plan.patientId, name: plan.patientName}}
       status={plan.status}
-      initialValues={getPlanValues(plan)}
+      savedValues={getPlanValues(plan)}
       draft={draft}
       savePlan={saveStoredPlan}
       onSaved={() => navigation.goBack()}

@@ -3,6 +3,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {ServiceRead} from '../../../api/generated/api.schemas';
+import {MAX_SHORT_TEXT_LENGTH} from '../../../api/limits';
 import Button from '../../../components/Button';
 import AmountField from '../../../components/form/AmountField';
 import TextField from '../../../components/form/TextField';
@@ -10,13 +11,12 @@ import Column from '../../../components/layout/Column';
 import Row from '../../../components/layout/Row';
 import TeethField from '../../../components/plans/TeethField';
 import BottomSheet from '../../../components/sheets/BottomSheet';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import DiscardSheet from '../../../components/sheets/DiscardSheet';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {parseAmount} from '../../../utils/money';
 import CountField from '../CountField';
 import type {ItemValues} from '../PlanItemRow';
-import {MAX_TEXT_LENGTH} from './planValues';
 import ServiceSuggestions from './ServiceSuggestions';
 
 const MAX_QUANTITY = 9999;
@@ -87,7 +87,7 @@ const ItemSheet: FC<Props> = ({
             label={t('plans.item.procedure')}
             icon="medical-bag"
             isRequired
-            maxLength={MAX_TEXT_LENGTH}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('unitPrice')}
@@ -120,7 +120,7 @@ const ItemSheet: FC<Props> = ({
           name="description"
           label={t('plans.item.description')}
           icon="text"
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
           enterKeyHint="done"
         />
         {item && (
@@ -132,16 +132,10 @@ const ItemSheet: FC<Props> = ({
           />
         )}
       </BottomSheet>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
         onConfirm={onClose}
-        isDestructive
-        worksOffline
       />
     </>
   );

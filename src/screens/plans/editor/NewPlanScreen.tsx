@@ -10,7 +10,7 @@ import {type PlanValues, saveNewPlan} from './planValues';
 const NewPlanScreen: FC<ScreenProps<'NewPlan'>> = ({navigation, route}) => {
   const {patient, appointmentId} = route.params;
   const draft = useDraft<PlanValues>(`plan/new/${appointmentId}`);
-  const [initialValues] = useState(() => ({
+  const [emptyValues] = useState(() => ({
     id: uuid.v4(),
     title: '',
     items: [],
@@ -23,7 +23,7 @@ const NewPlanScreen: FC<ScreenProps<'NewPlan'>> = ({navigation, route}) => {
     <PlanEditor
       patient={patient}
       status="draft"
-      initialValues={initialValues}
+      savedValues={emptyValues}
       draft={draft}
       savePlan={values => saveNewPlan(appointmentId, values)}
       onSaved={({id}) => navigation.replace('Plan', {planId: id})}

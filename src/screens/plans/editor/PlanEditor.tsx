@@ -1,12 +1,12 @@
-import {type FC, useEffect, useState} from 'react';
+import {type FC, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {PlanStatus} from '../../../api/generated/api.schemas';
-import {type PlanRead} from '../../../api/generated/api.schemas';
+import type {PlanRead, PlanStatus} from '../../../api/generated/api.schemas';
 import {generateQuote} from '../../../api/generated/plans';
+import {MAX_SHORT_TEXT_LENGTH} from '../../../api/limits';
 import Notice from '../../../components/feedback/Notice';
+import DraftAutosave from '../../../components/form/DraftAutosave';
 import TextField from '../../../components/form/TextField';
-import IconButton from '../../../components/IconButton';
 import Card from '../../../components/layout/Card';
 import Header from '../../../components/layout/Header';
 import Screen from '../../../components/layout/Screen';
@@ -21,13 +21,13 @@ import {calculateTotal} from '../planTotals';
 import TotalBar from '../TotalBar';
 import EditorChart from './EditorChart';
 import ItemsField from './ItemsField';
-import {MAX_TEXT_LENGTH, type PlanValues} from './planValues';
+import type {PlanValues} from './planValues';
 
 interface Props {
   patient: PatientReference;
   status: PlanStatus;
-  initialValues: PlanValues;
-  /** Must have loaded. It takes precedence over `initialValues`, and follows every change. */
+  savedValues: PlanValues;
+  /** Must have loaded. It takes precedence over `savedValues`, and follows every change. */
   draft: Draft<PlanValues>;
   savePlan(values: PlanValues): Promise<PlanRead>;
   onSaved(plan: PlanRead): void;
@@ -36,36 +36,25 @@ interface Props {
 const PlanEditor: FC<Props> = ({
   patient,
   status,
-  initialValues,
-  draft: {storedValue, saveDraft, deleteDraft},
+  savedValues,
+  draft,
   savePlan,
   onSaved,
 }) => {
   const {t} = useTranslation();
   const isDental = useMembership().clinic.platform === 'dental';
   const form = useForm<PlanValues>({
-    defaultValues: storedValue ?? initialValues,
+    defaultValues: draft.storedValue ?? savedValues,
   });
-  const [id, title, items] = useWatch({
+  const [title, items] = useWatch({
     control: form.control,
-    name: ['id', 'title', 'items'],
+    name: ['title', 'items'],
   });
-  const [isRestored, setIsRestored] = useState(Boolean(storedValue));
   const [selectedTeeth, setSelectedTeeth] = useState<number[]>([]);
-  const hasChanges =
-    JSON.stringify({id, title, items}) !== JSON.stringify(initialValues);
-
-  useEffect(() => {
-    if (hasChanges) {
-      saveDraft({id, title, items});
-    } else {
-      deleteDraft();
-    }
-  }, [hasChanges, id, title, items, saveDraft, deleteDraft]);
 
   const finishEditing = async (plan: PlanRead): Promise<void> => {
     onSaved(plan);
-    await deleteDraft();
+    await draft.deleteDraft();
   };
   const saving = useWrite(
     {mutateAsync: savePlan},
@@ -78,11 +67,6 @@ const PlanEditor: FC<Props> = ({
     },
     {form, successMessage: t('plans.quote.success'), onSuccess: finishEditing},
   );
-
-  const discardDraft = (): void => {
-    form.reset(initialValues);
-    setIsRestored(false);
-  };
 
   return (
     <Screen
@@ -98,21 +82,12 @@ const PlanEditor: FC<Props> = ({
         </TotalBar>
       }>
       <ScrollContent>
-        {isRestored && (
-          <Notice
-            tone="primary"
-            icon="history"
-            message={t('plans.editor.restored')}
-            trailing={
-              <IconButton
-                icon="trash-can-outline"
-                tone="primary"
-                label={t('common.discard.confirm')}
-                onPress={discardDraft}
-              />
-            }
-          />
-        )}
+        <DraftAutosave
+          form={form}
+          savedValues={savedValues}
+          draft={draft}
+          restoredMessage={t('plans.editor.restored')}
+        />
         {status === 'proposed' && (
           <Notice
             tone="warning"
@@ -145,7 +120,7 @@ const PlanEditor: FC<Props> = ({
             name="title"
             label={t('plans.editor.title')}
             icon="clipboard-text-outline"
-            maxLength={MAX_TEXT_LENGTH}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
             enterKeyHint="done"
           />
           <WriteButton

@@ -1,9 +1,7 @@
-import {getErrorCode} from '../../../api/errors';
 import type {PlanContent, PlanRead} from '../../../api/generated/api.schemas';
 import {createPlan, updatePlan} from '../../../api/generated/plans';
+import {upsertRow} from '../../../api/upsertRow';
 import type {ItemValues} from '../PlanItemRow';
-
-export const MAX_TEXT_LENGTH = 200;
 
 export interface PlanValues {
   /** Generated in the app for a new plan, and kept in its draft, so that no retry duplicates it. */
@@ -33,17 +31,14 @@ const getPlanContent = ({title, items}: PlanValues): PlanContent => ({
 export const saveStoredPlan = (values: PlanValues): Promise<PlanRead> =>
   updatePlan(values.id, getPlanContent(values));
 
-/** An earlier attempt may have stored other content, so an update follows the create request. */
-export const saveNewPlan = async (
+export const saveNewPlan = (
   appointmentId: string,
   values: PlanValues,
-): Promise<PlanRead> => {
-  try {
-    await createPlan({id: values.id, appointmentId, ...getPlanContent(values)});
-  } catch (error) {
-    if (getErrorCode(error) !== 'id_conflict') {
-      throw error;
-    }
-  }
-  return saveStoredPlan(values);
-};
+): Promise<PlanRead> =>
+  upsertRow({
+    content: values,
+    getContent: getPlanValues,
+    createRow: () =>
+      createPlan({id: values.id, appointmentId, ...getPlanContent(values)}),
+    updateRow: () => saveStoredPlan(values),
+  });

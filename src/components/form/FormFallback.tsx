@@ -1,7 +1,7 @@
 import type {FC, ReactNode} from 'react';
-import CardSkeleton from '../../components/feedback/CardSkeleton';
-import QueryView, {type QueryState} from '../../components/feedback/QueryView';
-import Screen from '../../components/layout/Screen';
+import CardSkeleton from '../feedback/CardSkeleton';
+import QueryView, {type QueryState} from '../feedback/QueryView';
+import Screen from '../layout/Screen';
 
 interface Props {
   header: ReactNode;

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
-import Column from '../../components/layout/Column';
-import Row from '../../components/layout/Row';
 import {useStyles} from '../../context/ThemeContext';
 import type {Theme} from '../../theme/theme';
 import {radii, spacing} from '../../theme/tokens';
+import AppText from '../AppText';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
 
 /** What a form is about to save, as labelled values. */
 const SummaryPanel: FC<{rows: {label: string; value: string}[]}> = ({rows}) => {
