@@ -262,7 +262,6 @@ export const plans = {
     },
   },
   quote: {
-    title: {en: 'Quote', pt: 'Orçamento', es: 'Presupuesto'},
     action: {
       en: 'Generate quote',
       pt: 'Gerar orçamento',
@@ -402,7 +401,6 @@ export const plans = {
     },
   },
   contract: {
-    title: {en: 'Contract', pt: 'Contrato', es: 'Contrato'},
     issue: {en: 'Issue contract', pt: 'Emitir contrato', es: 'Emitir contrato'},
     issueHint: {
       en: "With this plan's items and total",

@@ -1,3 +1,4 @@
+import {DOCUMENT_ICONS} from '../../components/documents/documentIcons';
 import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +23,7 @@ const PlanDocuments: FC<{plan: PlanRead}> = ({plan}) => {
   const openQuote = (): void =>
     navigation.navigate('Pdf', {
       path: `/documents/${quoteDocumentId}/pdf`,
-      title: t('plans.quote.title'),
+      title: t('documents.type.quote'),
     });
 
   const issueContract = (): void =>
@@ -38,16 +39,16 @@ const PlanDocuments: FC<{plan: PlanRead}> = ({plan}) => {
       <RowGroup>
         {quoteDocumentId && (
           <ListRow
-            leading={<IconTile icon="file-document-outline" />}
-            title={t('plans.quote.title')}
+            leading={<IconTile icon={DOCUMENT_ICONS.quote} />}
+            title={t('documents.type.quote')}
             subtitle={joinDetails('PDF', quotedAt && getDayLabel(quotedAt))}
             onPress={openQuote}
           />
         )}
         {contractDocumentId && contractStatus && (
           <ListRow
-            leading={<IconTile icon="file-sign" />}
-            title={t('plans.contract.title')}
+            leading={<IconTile icon={DOCUMENT_ICONS.contract} />}
+            title={t('documents.type.contract')}
             subtitle={t(`documents.status.${contractStatus}`)}
             onPress={() =>
               navigation.navigate('Document', {documentId: contractDocumentId})
@@ -56,7 +57,7 @@ const PlanDocuments: FC<{plan: PlanRead}> = ({plan}) => {
         )}
         {!contractDocumentId && plan.canIssueContract && (
           <ListRow
-            leading={<IconTile icon="file-sign" />}
+            leading={<IconTile icon={DOCUMENT_ICONS.contract} />}
             title={t('plans.contract.issue')}
             subtitle={t('plans.contract.issueHint')}
             onPress={issueContract}

@@ -1,10 +1,8 @@
+import AmountRow from '../../components/billing/AmountRow';
 import type {FC, ReactNode} from 'react';
 import type {PlanItemRead} from '../../api/generated/api.schemas';
-import AppText from '../../components/AppText';
-import ListRow from '../../components/ListRow';
 import {useToothLabels} from '../../components/plans/useToothLabels';
 import {useFormatter} from '../../hooks/useFormatter';
-import {COMPACT_MAX_FONT_SCALE} from '../../theme/tokens';
 import {joinDetails} from '../../utils/text';
 import {calculateTotal} from './planTotals';
 
@@ -29,19 +27,7 @@ const PlanItemRow: FC<Props> = ({item, ...rowProps}) => {
   );
 
   return (
-    <ListRow
-      {...rowProps}
-      title={item.procedure}
-      subtitle={item.description ? `${details}\n${item.description}` : details}
-      trailing={
-        <AppText
-          variant="bodyStrong"
-          isTabular
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {formatMoney(calculateTotal([item]))}
-        </AppText>
-      }
-    />
+    <AmountRow {...rowProps} name={item.procedure} amount={formatMoney(calculateTotal([item]))} caption={item.description ? `${details}\n${item.description}` : details} />
   );
 };
 

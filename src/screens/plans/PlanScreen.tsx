@@ -69,8 +69,8 @@ const PlanScreen: FC<ScreenProps<'Plan'>> = ({route}) => {
             <Hero />
             <PlanSummaryCard plan={plan} />
             <PlanItems plan={plan} hasTotal={!mainAction} />
-            <PlanInstallments plan={plan} />
             <PlanDocuments plan={plan} />
+<PlanInstallments plan={plan} />
             {plan.canApprove && <DeclineButton plan={plan} />}
           </ScrollContent>
         )}

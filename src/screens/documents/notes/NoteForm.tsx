@@ -1,4 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import Notice from '../../../components/feedback/Notice';
+import Button from '../../../components/Button';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {FC, ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -33,16 +36,20 @@ interface Props {
 const NoteForm: FC<Props> = ({params, header, savedValues, draft}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const sheet = useDisclosure();
+  const isOnline = useIsOnline();
+const sheet = useDisclosure();
   const {patient, type} = params;
   const form = useForm({defaultValues: draft.storedValue ?? savedValues});
 
   const writeOptions = {
     form,
-    onSuccess: async () => {
-      await draft.deleteDraft();
-      navigation.goBack();
-    },
+    onSuccess: async ({id}: DocumentRead) => {
+await draft.deleteDraft();
+if (type === 'prescription' && !params.documentId) {
+// Its PDF is printed next, from the viewer.
+navigation.dispatch(StackActions.replace('Document', {documentId: id}));
+} else { navigation.goBack(); }
+},
     onRejection: {
       // A release that seemed to fail has succeeded. Saving again creates another note.
       document_frozen: () => {
@@ -79,15 +86,12 @@ const NoteForm: FC<Props> = ({params, header, savedValues, draft}) => {
     <Screen
       header={header}
       footer={
-        <Row style={styles.actions}>
-          <WriteButton
+        <Row wraps>{isOnline && <Button
             variant="tonal"
             label={t('documents.note.saveDraft')}
             isPending={saving.isPending}
             isDisabled={release.isPending}
-            onPress={form.handleSubmit(saving.submit)}
-            style={styles.action}
-          />
+            onPress={form.handleSubmit(saving.submit)} style={styles.action} />}
           <WriteButton
             label={t('documents.release.confirm')}
             isPending={release.isPending}
@@ -104,7 +108,8 @@ const NoteForm: FC<Props> = ({params, header, savedValues, draft}) => {
           draft={draft}
           restoredMessage={t('documents.note.restored')}
         />
-        <NoteFields control={form.control} patient={patient} type={type} />
+        {!isOnline && <Notice tone="neutral" icon="cellphone-check" message={t('documents.note.storedLocally')} />}
+<NoteFields control={form.control} patient={patient} type={type} />
       </ScrollContent>
       <ReleaseSheet
         sheet={sheet}
@@ -116,9 +121,6 @@ const NoteForm: FC<Props> = ({params, header, savedValues, draft}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  actions: {alignItems: 'stretch'},
-  action: {flexGrow: 1, flexShrink: 1},
-});
+const styles = StyleSheet.create({action: {flexGrow: 1}});
 
 export default NoteForm;

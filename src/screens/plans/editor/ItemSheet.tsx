@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {ServiceRead} from '../../../api/generated/api.schemas';
 import {MAX_SHORT_TEXT_LENGTH} from '../../../api/limits';
 import Button from '../../../components/Button';
@@ -20,6 +20,8 @@ import type {ItemValues} from '../PlanItemRow';
 import ServiceSuggestions from './ServiceSuggestions';
 
 const MAX_QUANTITY = 9999;
+const MIN_QUANTITY_WIDTH = 104;
+const MIN_PRICE_WIDTH = 168;
 
 interface Props {
   /** Undefined for a new item. */
@@ -40,7 +42,8 @@ const ItemSheet: FC<Props> = ({
 }) => {
   const {t} = useTranslation();
   const {formatMoney} = useFormatter();
-  const discardSheet = useDisclosure();
+  const {fontScale} = useWindowDimensions();
+const discardSheet = useDisclosure();
   const {
     control,
     formState: {isDirty},
@@ -94,8 +97,8 @@ const ItemSheet: FC<Props> = ({
           />
           <ServiceSuggestions text={procedure} onSelect={applyService} />
         </Column>
-        <Row gap="md" style={styles.amounts}>
-          <Column style={styles.quantity}>
+        <Row gap="md" wraps style={styles.amounts}>
+          <Column style={[styles.field, {flexBasis: MIN_QUANTITY_WIDTH * fontScale}]}>
             <CountField
               control={control}
               name="qty"
@@ -103,7 +106,7 @@ const ItemSheet: FC<Props> = ({
               maximum={MAX_QUANTITY}
             />
           </Column>
-          <Column style={styles.price}>
+          <Column style={[styles.field, {flexBasis: MIN_PRICE_WIDTH * fontScale}]}>
             <AmountField
               control={control}
               name="unitPrice"
@@ -143,8 +146,7 @@ const ItemSheet: FC<Props> = ({
 
 const styles = StyleSheet.create({
   amounts: {alignItems: 'flex-start'},
-  quantity: {flex: 2},
-  price: {flex: 3},
+  field: {flexGrow: 1, flexShrink: 1},
 });
 
 export default ItemSheet;
