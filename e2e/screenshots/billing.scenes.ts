@@ -53,11 +53,11 @@ demoTest('billing', async ({phone}) => {
   await phone.getButton('2 of 4').click();
   await captureScene(phone, 'title');
   await phone.getButton('Patient Ana Ribeiro').click();
-await phone.getOption('Finances').click();
-await captureScene(phone, 'record-titles');
-await phone.getButton('Back').click();
+  await phone.getOption('Finances').click();
+  await captureScene(phone, 'record-titles');
+  await phone.getButton('Back').click();
 
-await phone.getButton('Cancel charge').click();
+  await phone.getButton('Cancel charge').click();
   await captureScene(phone, 'title-cancel');
   await phone.getButton('Keep charge').click();
   await phone.getButton('Record payment').click();

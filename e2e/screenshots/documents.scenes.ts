@@ -30,10 +30,10 @@ demoTest("a patient's documents", async ({phone}) => {
   await phone.getButton('Close').click();
   await phone.getTab('Contracts').click();
   await phone.getButton('Awaiting an answer').click();
-await expect(phone.getButton('Review this quote')).toBeVisible();
-await captureScene(phone, 'document-quote');
-await phone.getButton('Back').click();
-await phone.getButton(/^Contrato de serviços/).click();
+  await expect(phone.getButton('Review this quote')).toBeVisible();
+  await captureScene(phone, 'document-quote');
+  await phone.getButton('Back').click();
+  await phone.getButton(/^Contrato de serviços/).click();
   await captureScene(phone, 'document-contract');
   await phone.setAirplaneMode(true);
   await phone.getButton('Open PDF').click();
@@ -148,11 +148,15 @@ test('issuing without an issuer', async ({backend, clinic, staff, phone}) => {
 });
 
 test('clinical notes', async ({backend, phone}) => {
-const clinic = await createClinic(backend, {platform: 'medical'});
-const physician = await clinic.createMember('staff', 'Dr. Marina Souza');
-const patient = await physician.api.post('/patients', {name: 'Ana Ribeiro'});
-await backend.runSql('UPDATE patient SET alerts = $1 WHERE id = $2', ['Alergia: penicilina'], patient.id);
-await phone.logIn(physician);
+  const clinic = await createClinic(backend, {platform: 'medical'});
+  const physician = await clinic.createMember('staff', 'Dr. Marina Souza');
+  const patient = await physician.api.post('/patients', {name: 'Ana Ribeiro'});
+  await backend.runSql(
+    'UPDATE patient SET alerts = $1 WHERE id = $2',
+    ['Alergia: penicilina'],
+    patient.id,
+  );
+  await phone.logIn(physician);
   await phone.openScreen('ClinicalNoteForm', {type: 'evaluation', patient});
   await phone
     .getField('Findings and plan')
@@ -160,12 +164,12 @@ await phone.logIn(physician);
   await phone.getField('Systolic').fill('118');
   await phone.getField('Diastolic').fill('76');
   await captureScene(phone, 'note-evaluation');
-await phone.getButton('Back').click();
-await phone.openScreen('ClinicalNoteForm', {type: 'evaluation', patient});
-await phone.getButton('Discard').click();
-await captureScene(phone, 'note-discard');
-await phone.sheet.getByRole('button', {name: 'Discard'}).click();
-await expect(phone.getField('Findings and plan')).toBeEmpty();
+  await phone.getButton('Back').click();
+  await phone.openScreen('ClinicalNoteForm', {type: 'evaluation', patient});
+  await phone.getButton('Discard').click();
+  await captureScene(phone, 'note-discard');
+  await phone.sheet.getByRole('button', {name: 'Discard'}).click();
+  await expect(phone.getField('Findings and plan')).toBeEmpty();
   await phone.openScreen('ClinicalNoteForm', {type: 'prescription', patient});
   await phone.getField('Medicine').fill('Amoxicilina');
   await phone.getButton('Release').click();
@@ -181,7 +185,7 @@ demoTest('adding a document to the record', async ({phone}) => {
   await phone.getTab('Patients').click();
   await phone.page.getByRole('searchbox').fill('95555-0140');
   await phone.getButton('Ana Ribeiro').click();
-  
+
   await phone.getOption('Documents').click();
   await phone.getButton('Add a document').click();
   await captureScene(phone, 'record-documents-add');

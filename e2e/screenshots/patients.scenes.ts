@@ -82,7 +82,7 @@ test('a new clinic', async ({staff, phone}) => {
   await phone.getTab('Patients').click();
   await captureScene(phone, 'patients-empty');
   const {id} = await staff.api.post('/patients', {
-    name: 'Maria Aparecida de Albuquerque Vasconcelos Figueiredo',
+    name: 'Maria Aparecida de Albuquerque Vasconcelos Figueiredo Moraes',
   });
   await phone.openScreen('PatientRecord', {patientId: id});
   await captureScene(phone, 'record-empty');

@@ -65,12 +65,18 @@ test('adding a photo', async ({clinic, clinician, patient, phone}) => {
   await expect(phone.getButton('Try again')).toBeEnabled();
   await captureScene(phone, 'photos-add-error');
   await phone.page.unrouteAll();
-const session = await phone.page.context().newCDPSession(phone.page);
-const limitUploadRate = (bytesPerSecond: number) => session.send('Network.emulateNetworkConditions', {offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: bytesPerSecond});
-await limitUploadRate(5000);
-await phone.getButton('Try again').click();
-await expect(phone.getText(/^Uploading… \d\d%/)).toBeVisible();
-await limitUploadRate(1);
+  const session = await phone.page.context().newCDPSession(phone.page);
+  const limitUploadRate = (bytesPerSecond: number) =>
+    session.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: bytesPerSecond,
+    });
+  await limitUploadRate(5000);
+  await phone.getButton('Try again').click();
+  await expect(phone.getText(/^Uploading… \d\d%/)).toBeVisible();
+  await limitUploadRate(1);
   await expect(phone.toast).toBeHidden();
   await captureScene(phone, 'photos-add-uploading');
 });

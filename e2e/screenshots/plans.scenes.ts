@@ -123,7 +123,8 @@ test('a plan in a medical clinic', async ({backend, phone}) => {
   await addPlanItem(
     phone,
     'Cardiac rehabilitation with continuous monitoring',
-    '1', '1234567.89',
+    '1',
+    '1234567.89',
   );
   await captureScene(phone, 'plan-editor-medical');
   await phone.getButton('Cardiac').click();

@@ -1,15 +1,11 @@
-import {
-  type InfiniteData,
-  type QueryClient,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {type QueryClient, useQueryClient} from '@tanstack/react-query';
 import {
   getListAnamnesesInfiniteQueryKey,
   getListAnamnesesInfiniteQueryOptions,
   useGetAnamnesis,
 } from './generated/anamnesis';
-import type {AnamnesisRead, PageAnamnesisRead} from './generated/api.schemas';
+import type {AnamnesisRead} from './generated/api.schemas';
+import {type ItemQuery, selectLatestCopy} from './latestCopy';
 import {PAGED_QUERY} from './queryClient';
 
 /** Caches the signed-in patient's forms for offline use. */
@@ -20,24 +16,10 @@ export const prefetchPatientAnamneses = (
     getListAnamnesesInfiniteQueryOptions({}, {query: PAGED_QUERY}),
   );
 
-/** Starts from a list's copy, so that a listed form opens at once, and offline. */
-export const useAnamnesis = (
-  responseId: string,
-): UseQueryResult<AnamnesisRead, unknown> => {
-  const queryClient = useQueryClient();
-  const [initialOptions] = queryClient
-    .getQueriesData<InfiniteData<PageAnamnesisRead>>({
-      queryKey: getListAnamnesesInfiniteQueryKey(),
-    })
-    .flatMap(([queryKey, data]) =>
-      (data?.pages ?? [])
-        .flatMap(page => page.items)
-        .filter(({id}) => id === responseId)
-        .map(response => ({
-          initialData: response,
-          initialDataUpdatedAt:
-            queryClient.getQueryState(queryKey)?.dataUpdatedAt,
-        })),
-    );
-  return useGetAnamnesis<AnamnesisRead>(responseId, {query: initialOptions});
-};
+export const useAnamnesis = (responseId: string): ItemQuery<AnamnesisRead> =>
+  selectLatestCopy<AnamnesisRead>(
+    useQueryClient(),
+    getListAnamnesesInfiniteQueryKey(),
+    responseId,
+    useGetAnamnesis(responseId),
+  );

@@ -19,24 +19,45 @@ interface Props {
 }
 
 /** Like a ListRow, but the amount shares only the name's line, so the caption has the full width. */
-const AmountRow: FC<Props> = ({name, amount, caption, overline, leading, onPress}) => {
+const AmountRow: FC<Props> = ({
+  name,
+  amount,
+  caption,
+  overline,
+  leading,
+  onPress,
+}) => {
   const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   const content = (
     <>
       {leading}
       <Column fills>
-        {overline ? <AppText variant="caption" color="secondaryText">{overline}</AppText> : null}
+        {overline ? (
+          <AppText variant="caption" color="secondaryText">
+            {overline}
+          </AppText>
+        ) : null}
         <View style={styles.nameLine}>
-          <AppText variant="bodyStrong" style={[styles.name, {flexBasis}]}>{name}</AppText>
-          {amount ? <AppText variant="bodyStrong" isTabular>{amount}</AppText> : null}
+          <AppText variant="bodyStrong" style={[styles.name, {flexBasis}]}>
+            {name}
+          </AppText>
+          {amount ? (
+            <AppText variant="bodyStrong" isTabular>
+              {amount}
+            </AppText>
+          ) : null}
         </View>
-        <AppText variant="caption" color="secondaryText">{caption}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {caption}
+        </AppText>
       </Column>
     </>
   );
 
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>{content}</Touchable>
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
   ) : (
     <View style={styles.row}>{content}</View>
   );

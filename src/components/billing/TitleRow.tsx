@@ -1,4 +1,3 @@
-import AmountRow from './AmountRow';
 import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import type {TitleRead, TitleStatus} from '../../api/generated/api.schemas';
@@ -6,6 +5,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import type {IconName} from '../../types/icons';
 import {joinDetails} from '../../utils/text';
 import IconTile from '../IconTile';
+import AmountRow from './AmountRow';
 import {getDisplayAmount, TITLE_TONES} from './titleStatus';
 import {useTitleLabels} from './useTitleLabels';
 
@@ -15,8 +15,6 @@ const STATUS_ICONS: Record<TitleStatus, IconName> = {
   paid: 'check',
   cancelled: 'cancel',
 };
-
-
 
 interface Props {
   title: TitleRead;
@@ -35,11 +33,22 @@ const TitleRow: FC<Props> = ({title, showsPatient, isAmountInCaption}) => {
 
   return (
     <AmountRow
-name={showsPatient ? title.patientName : getName(title)}
-amount={isAmountInCaption ? undefined : amount}
-caption={joinDetails(showsPatient && getName(title), isAmountInCaption && amount, !showsPatient && title.status === 'overdue' && describeDueDate(title), describeStatus(title))}
-leading={<IconTile icon={STATUS_ICONS[title.status]} tone={TITLE_TONES[title.status]} />}
-onPress={() => navigation.navigate('Title', {titleId: title.id})} />
+      name={showsPatient ? title.patientName : getName(title)}
+      amount={isAmountInCaption ? undefined : amount}
+      caption={joinDetails(
+        showsPatient && getName(title),
+        isAmountInCaption && amount,
+        !showsPatient && title.status === 'overdue' && describeDueDate(title),
+        describeStatus(title),
+      )}
+      leading={
+        <IconTile
+          icon={STATUS_ICONS[title.status]}
+          tone={TITLE_TONES[title.status]}
+        />
+      }
+      onPress={() => navigation.navigate('Title', {titleId: title.id})}
+    />
   );
 };
 

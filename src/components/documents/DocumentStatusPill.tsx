@@ -13,7 +13,10 @@ import Pill from '../Pill';
 type DisplayStatus =
   DocumentStatus | 'withdrawn' | 'accepted' | 'awaitingUser' | 'awaitingAnswer';
 
-const APPEARANCES: Record<DisplayStatus, {tone: Tone; icon: IconName}> = {
+export const STATUS_APPEARANCES: Record<
+  DisplayStatus,
+  {tone: Tone; icon: IconName}
+> = {
   draft: {tone: 'neutral', icon: 'pencil-outline'},
   released: {tone: 'info', icon: 'eye-outline'},
   pending_signature: {tone: 'warning', icon: 'draw-pen'},
@@ -51,7 +54,10 @@ const DocumentStatusPill: FC<{document: DocumentRead}> = ({document}) => {
   }
   return (
     <Row>
-      <Pill {...APPEARANCES[status]} label={t(`documents.status.${status}`)} />
+      <Pill
+        {...STATUS_APPEARANCES[status]}
+        label={t(`documents.status.${status}`)}
+      />
     </Row>
   );
 };

@@ -1,13 +1,12 @@
 import type {FC} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {MAX_SHORT_TEXT_LENGTH} from '../../api/limits';
 import type {InputProps} from '../form/Input';
 import TextField from '../form/TextField';
 import Column from '../layout/Column';
 import BirthDateField from './BirthDateField';
 import type {PatientFormValues} from './patientFormValues';
-
-const MAX_NAME_LENGTH = 200;
 
 interface Props {
   form: UseFormReturn<PatientFormValues>;
@@ -38,7 +37,7 @@ const PatientFormFields: FC<Props> = ({form, onSubmit}) => {
         label={t('patients.form.name')}
         icon="account-outline"
         isRequired
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {PatientRead} from '../../api/generated/api.schemas';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import BottomSheet from '../sheets/BottomSheet';
-import ConfirmSheet from '../sheets/ConfirmSheet';
+import DiscardSheet from '../sheets/DiscardSheet';
 import WriteButton from '../WriteButton';
 import DuplicatePatientsSheet from './DuplicatePatientsSheet';
 import PatientFormFields from './PatientFormFields';
@@ -44,16 +44,10 @@ const PatientRegistrationSheet: FC<Props> = ({
         <PatientFormFields form={form} onSubmit={submitForm} />
       </BottomSheet>
       <DuplicatePatientsSheet registration={registration} onSelect={onSelect} />
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
         onConfirm={onClose}
-        isDestructive
-        worksOffline
       />
     </>
   );

@@ -2,6 +2,7 @@ import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import type {PatientRead} from '../../api/generated/api.schemas';
+import {MAX_SHORT_TEXT_LENGTH} from '../../api/limits';
 import AppText from '../AppText';
 import ListSkeleton from '../feedback/ListSkeleton';
 import QueryView from '../feedback/QueryView';
@@ -12,8 +13,6 @@ import ListRow from '../ListRow';
 import SheetRows from '../sheets/SheetRows';
 import PatientRow from './PatientRow';
 import {usePatientSearch} from './usePatientSearch';
-
-const MAX_QUERY_LENGTH = 200;
 
 interface Props {
   onSelect(patient: PatientRead): void;
@@ -37,7 +36,7 @@ const PatientSearch: FC<Props> = ({onSelect, onRegister}) => {
         icon="magnify"
         value={searchText}
         onChangeText={setSearchText}
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}

@@ -70,8 +70,11 @@ export const documentNotes = {
       es: 'Para la farmacia, imprime el PDF y fírmalo a mano sobre tu número de colegiado.',
     },
     storedLocally: {
-en: 'Your text is kept on this phone until you save it.', pt: 'Seu texto fica guardado neste celular até você salvar.', es: 'Tu texto se conserva en este teléfono hasta que lo guardes.'},
-restored: {
+      en: 'Your text is kept on this phone until you save it.',
+      pt: 'Seu texto fica guardado neste celular até você salvar.',
+      es: 'Tu texto se conserva en este teléfono hasta que lo guardes.',
+    },
+    restored: {
       en: "We kept the text that you hadn't saved.",
       pt: 'Guardamos o texto que você não tinha salvo.',
       es: 'Conservamos el texto que no habías guardado.',

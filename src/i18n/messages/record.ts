@@ -1,7 +1,7 @@
 export const record = {
   title: {en: 'Patient record', pt: 'Prontuário', es: 'Historia clínica'},
   born: {en: 'Born {{date}}', pt: 'Nasc. {{date}}', es: 'Nac. {{date}}'},
-  cpf: {en: 'CPF\u00a0{{cpf}}', pt: 'CPF\u00a0{{cpf}}', es: 'CPF\u00a0{{cpf}}'},
+  cpf: {en: 'CPF {{cpf}}', pt: 'CPF {{cpf}}', es: 'CPF {{cpf}}'},
   call: {
     en: 'Call {{name}}',
     pt: 'Ligar para {{name}}',
@@ -16,7 +16,7 @@ export const record = {
   moreActions: {en: 'More actions', pt: 'Mais ações', es: 'Más acciones'},
   section: {
     timeline: {en: 'Timeline', pt: 'Linha do tempo', es: 'Cronología'},
-    anamnesis: {en: 'Health history', pt: 'Anamnese', es: 'Historial de salud'},
+    anamnesis: {en: 'Health history', pt: 'Anamnese', es: 'Anamnesis'},
     evaluations: {en: 'Evaluations', pt: 'Avaliações', es: 'Evaluaciones'},
     documents: {en: 'Documents', pt: 'Documentos', es: 'Documentos'},
     appointments: {en: 'Appointments', pt: 'Consultas', es: 'Citas'},

@@ -14,6 +14,7 @@ import SearchBar from '../../components/SearchBar';
 import TabStrip from '../../components/TabStrip';
 import WriteButton from '../../components/WriteButton';
 import type {ScreenProps} from '../../types/navigation';
+import {normalizeText} from '../../utils/text';
 
 const TABS = ['active', 'archived'] as const;
 
@@ -23,11 +24,8 @@ const EMPTY_ICONS = {
   search: 'account-search-outline',
 } as const;
 
-/** Decomposing first files "Â" under "A". */
-const getInitial = ({name}: PatientRead): string => {
-  const [initial = ''] = name.normalize('NFD');
-  return initial.toUpperCase();
-};
+const getInitial = ({name}: PatientRead): string =>
+  normalizeText(name).charAt(0).toUpperCase();
 
 const PatientsScreen: FC<ScreenProps<'Patients'>> = ({navigation}) => {
   const {t} = useTranslation();

@@ -1,8 +1,8 @@
-import {DOCUMENT_ICONS} from '../../components/documents/documentIcons';
 import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PlanRead} from '../../api/generated/api.schemas';
+import {DOCUMENT_ICONS} from '../../components/documents/documentIcons';
 import IconTile from '../../components/IconTile';
 import RowGroup from '../../components/layout/RowGroup';
 import SectionHeader from '../../components/layout/SectionHeader';

@@ -1,6 +1,6 @@
-import AmountRow from '../../components/billing/AmountRow';
 import type {FC, ReactNode} from 'react';
 import type {PlanItemRead} from '../../api/generated/api.schemas';
+import AmountRow from '../../components/billing/AmountRow';
 import {useToothLabels} from '../../components/plans/useToothLabels';
 import {useFormatter} from '../../hooks/useFormatter';
 import {joinDetails} from '../../utils/text';
@@ -27,7 +27,12 @@ const PlanItemRow: FC<Props> = ({item, ...rowProps}) => {
   );
 
   return (
-    <AmountRow {...rowProps} name={item.procedure} amount={formatMoney(calculateTotal([item]))} caption={item.description ? `${details}\n${item.description}` : details} />
+    <AmountRow
+      {...rowProps}
+      name={item.procedure}
+      amount={formatMoney(calculateTotal([item]))}
+      caption={item.description ? `${details}\n${item.description}` : details}
+    />
   );
 };
 

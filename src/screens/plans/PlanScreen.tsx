@@ -70,7 +70,7 @@ const PlanScreen: FC<ScreenProps<'Plan'>> = ({route}) => {
             <PlanSummaryCard plan={plan} />
             <PlanItems plan={plan} hasTotal={!mainAction} />
             <PlanDocuments plan={plan} />
-<PlanInstallments plan={plan} />
+            <PlanInstallments plan={plan} />
             {plan.canApprove && <DeclineButton plan={plan} />}
           </ScrollContent>
         )}

@@ -13,7 +13,6 @@ import {usePatientSummary} from '../../components/patients/usePatientSummary';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {buildPhoneUrl} from '../../utils/phones';
-import {joinDetails} from '../../utils/text';
 
 const buildEmailUrl = (email: string): string =>
   `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
@@ -24,11 +23,13 @@ const IdentityCard: FC<{patient: PatientRead}> = ({patient}) => {
   const openUrl = useOpenUrl();
   const summary = usePatientSummary(patient);
   const {name, birthDate, taxId, phone, email} = patient;
-  const identifiers = joinDetails(
+  const details = [
     birthDate && t('record.born', {date: formatDate(birthDate, 'shortDate')}),
     taxId && t('record.cpf', {cpf: formatCpf(taxId)}),
-  );
-  const details = [identifiers, email].filter(Boolean).join('\n');
+    email,
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Card>

@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetPatient} from '../../api/generated/patients';
 import CardSkeleton from '../../components/feedback/CardSkeleton';
@@ -11,6 +11,7 @@ import Screen from '../../components/layout/Screen';
 import type {ScreenProps} from '../../types/navigation';
 import RecordMenu from './RecordMenu';
 import RecordSections from './RecordSections';
+import type {Section} from './sections';
 
 const PatientRecordScreen: FC<ScreenProps<'PatientRecord'>> = ({
   navigation,
@@ -19,6 +20,9 @@ const PatientRecordScreen: FC<ScreenProps<'PatientRecord'>> = ({
   const {t} = useTranslation();
   const {patientId} = route.params;
   const query = useGetPatient(patientId);
+  const [section, setSection] = useState<Section>('timeline');
+  const title =
+    query.data && section !== 'timeline' ? query.data.name : t('record.title');
 
   const actions = query.data && (
     <>
@@ -37,7 +41,7 @@ const PatientRecordScreen: FC<ScreenProps<'PatientRecord'>> = ({
 
   return (
     <Screen
-      header={<Header title={t('record.title')} actions={actions} />}
+      header={<Header title={title} actions={actions} />}
       dataUpdatedAt={query.dataUpdatedAt}>
       <QueryView
         query={query}
@@ -48,7 +52,14 @@ const PatientRecordScreen: FC<ScreenProps<'PatientRecord'>> = ({
             <ListSkeleton rowCount={4} />
           </>
         }>
-        {patient => <RecordSections key={patient.id} details={patient} />}
+        {patient => (
+          <RecordSections
+            key={patient.id}
+            details={patient}
+            section={section}
+            onChange={setSection}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,9 +1,9 @@
-import {type FC, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
+import type {FC} from 'react';
 import type {PatientRead} from '../../api/generated/api.schemas';
 import PatientTitleList from '../../components/billing/PatientTitleList';
 import PatientDocumentList from '../../components/documents/PatientDocumentList';
 import Hero from '../../components/layout/Hero';
+import ClinicalAlerts from '../../components/patients/ClinicalAlerts';
 import PhotoGallery from '../../components/photos/PhotoGallery';
 import PatientPlans from '../../components/plans/PatientPlans';
 import AnamnesisSection from './AnamnesisSection';
@@ -15,35 +15,40 @@ import SectionChips from './SectionChips';
 import type {Section, SectionProps} from './sections';
 import TimelineSection from './TimelineSection';
 
-/** Below this height, the shortcuts would push a section's chip under its floating button. */
-const MIN_FULL_HEADER_HEIGHT = 640;
+interface Props {
+  details: PatientRead;
+  section: Section;
+  onChange(section: Section): void;
+}
 
-const RecordSections: FC<{details: PatientRead}> = ({details}) => {
-  const [section, setSection] = useState<Section>('timeline');
-  const {height, fontScale} = useWindowDimensions();
-  const hasShortcuts =
-    section === 'timeline' || height / fontScale >= MIN_FULL_HEADER_HEIGHT;
+/** Only the timeline has the identity card, which would fill a short screen in every section. */
+const RecordSections: FC<Props> = ({details, section, onChange}) => {
   const patient = {id: details.id, name: details.name};
-  const props: SectionProps = {
-    patient,
-    header: (
+  const chips = <SectionChips value={section} onChange={onChange} />;
+  const header =
+    section === 'timeline' ? (
       <>
         <Hero />
         <IdentityCard patient={details} />
         {details.archivedAt ? (
           <ArchivedCard patientId={patient.id} />
         ) : (
-          hasShortcuts && <RecordShortcuts patient={patient} />
+          <RecordShortcuts patient={patient} />
         )}
-        <SectionChips value={section} onChange={setSection} />
+        {chips}
       </>
-    ),
-  };
+    ) : (
+      <>
+        {chips}
+        <ClinicalAlerts alerts={details.alerts} />
+      </>
+    );
+  const props: SectionProps = {patient, header};
 
   switch (section) {
     case 'timeline':
       return (
-        <TimelineSection {...props} onOpenPhotos={() => setSection('photos')} />
+        <TimelineSection {...props} onOpenPhotos={() => onChange('photos')} />
       );
     case 'anamnesis':
       return <AnamnesisSection {...props} />;

@@ -5,6 +5,7 @@ import type {TimelineEntry} from '../../api/generated/api.schemas';
 import AnamnesisStatusPill from '../../components/anamnesis/AnamnesisStatusPill';
 import AppointmentStatusPill from '../../components/appointments/AppointmentStatusPill';
 import {DOCUMENT_ICONS} from '../../components/documents/documentIcons';
+import {STATUS_APPEARANCES} from '../../components/documents/DocumentStatusPill';
 import Pill from '../../components/Pill';
 import PlanStatusPill from '../../components/plans/PlanStatusPill';
 import StatusRow from '../../components/StatusRow';
@@ -12,13 +13,6 @@ import {useDayLabel} from '../../hooks/useDayLabel';
 import {useFormatter} from '../../hooks/useFormatter';
 import {getShortName} from '../../utils/names';
 import {joinDetails} from '../../utils/text';
-
-const DOCUMENT_TONES = {
-  draft: 'neutral',
-  pending_signature: 'warning',
-  signed: 'success',
-  withdrawn: 'error',
-} as const;
 
 interface Props {
   entry: TimelineEntry;
@@ -56,7 +50,7 @@ const TimelineRow: FC<Props> = ({entry, onOpenPhotos}) => {
           status={
             status !== 'released' && (
               <Pill
-                tone={DOCUMENT_TONES[status]}
+                tone={STATUS_APPEARANCES[status].tone}
                 label={t(`documents.status.${status}`)}
               />
             )

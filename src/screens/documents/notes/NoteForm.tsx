@@ -1,6 +1,3 @@
-import {useIsOnline} from '../../../hooks/useIsOnline';
-import Notice from '../../../components/feedback/Notice';
-import Button from '../../../components/Button';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {FC, ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
@@ -9,6 +6,8 @@ import {Keyboard, StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
 import type {DocumentRead} from '../../../api/generated/api.schemas';
 import {releaseDocument} from '../../../api/generated/documents';
+import Button from '../../../components/Button';
+import Notice from '../../../components/feedback/Notice';
 import DraftAutosave from '../../../components/form/DraftAutosave';
 import Row from '../../../components/layout/Row';
 import Screen from '../../../components/layout/Screen';
@@ -16,6 +15,7 @@ import ScrollContent from '../../../components/layout/ScrollContent';
 import WriteButton from '../../../components/WriteButton';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import type {Draft} from '../../../hooks/useDraft';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useWrite} from '../../../hooks/useWrite';
 import type {RouteParams} from '../../../types/navigation';
 import {showToast} from '../../../utils/toast';
@@ -37,19 +37,21 @@ const NoteForm: FC<Props> = ({params, header, savedValues, draft}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-const sheet = useDisclosure();
+  const sheet = useDisclosure();
   const {patient, type} = params;
   const form = useForm({defaultValues: draft.storedValue ?? savedValues});
 
   const writeOptions = {
     form,
     onSuccess: async ({id}: DocumentRead) => {
-await draft.deleteDraft();
-if (type === 'prescription' && !params.documentId) {
-// Its PDF is printed next, from the viewer.
-navigation.dispatch(StackActions.replace('Document', {documentId: id}));
-} else { navigation.goBack(); }
-},
+      await draft.deleteDraft();
+      if (type === 'prescription' && !params.documentId) {
+        // Its PDF is printed next, from the viewer.
+        navigation.dispatch(StackActions.replace('Document', {documentId: id}));
+      } else {
+        navigation.goBack();
+      }
+    },
     onRejection: {
       // A release that seemed to fail has succeeded. Saving again creates another note.
       document_frozen: () => {
@@ -86,12 +88,17 @@ navigation.dispatch(StackActions.replace('Document', {documentId: id}));
     <Screen
       header={header}
       footer={
-        <Row wraps>{isOnline && <Button
-            variant="tonal"
-            label={t('documents.note.saveDraft')}
-            isPending={saving.isPending}
-            isDisabled={release.isPending}
-            onPress={form.handleSubmit(saving.submit)} style={styles.action} />}
+        <Row wraps>
+          {isOnline && (
+            <Button
+              variant="tonal"
+              label={t('documents.note.saveDraft')}
+              isPending={saving.isPending}
+              isDisabled={release.isPending}
+              onPress={form.handleSubmit(saving.submit)}
+              style={styles.action}
+            />
+          )}
           <WriteButton
             label={t('documents.release.confirm')}
             isPending={release.isPending}
@@ -108,8 +115,14 @@ navigation.dispatch(StackActions.replace('Document', {documentId: id}));
           draft={draft}
           restoredMessage={t('documents.note.restored')}
         />
-        {!isOnline && <Notice tone="neutral" icon="cellphone-check" message={t('documents.note.storedLocally')} />}
-<NoteFields control={form.control} patient={patient} type={type} />
+        {!isOnline && (
+          <Notice
+            tone="neutral"
+            icon="cellphone-check"
+            message={t('documents.note.storedLocally')}
+          />
+        )}
+        <NoteFields control={form.control} patient={patient} type={type} />
       </ScrollContent>
       <ReleaseSheet
         sheet={sheet}

@@ -43,7 +43,7 @@ const ItemSheet: FC<Props> = ({
   const {t} = useTranslation();
   const {formatMoney} = useFormatter();
   const {fontScale} = useWindowDimensions();
-const discardSheet = useDisclosure();
+  const discardSheet = useDisclosure();
   const {
     control,
     formState: {isDirty},
@@ -98,7 +98,8 @@ const discardSheet = useDisclosure();
           <ServiceSuggestions text={procedure} onSelect={applyService} />
         </Column>
         <Row gap="md" wraps style={styles.amounts}>
-          <Column style={[styles.field, {flexBasis: MIN_QUANTITY_WIDTH * fontScale}]}>
+          <Column
+            style={[styles.field, {flexBasis: MIN_QUANTITY_WIDTH * fontScale}]}>
             <CountField
               control={control}
               name="qty"
@@ -106,7 +107,8 @@ const discardSheet = useDisclosure();
               maximum={MAX_QUANTITY}
             />
           </Column>
-          <Column style={[styles.field, {flexBasis: MIN_PRICE_WIDTH * fontScale}]}>
+          <Column
+            style={[styles.field, {flexBasis: MIN_PRICE_WIDTH * fontScale}]}>
             <AmountField
               control={control}
               name="unitPrice"
