@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PlanRead} from '../../api/generated/api.schemas';
@@ -16,9 +16,11 @@ const DeclineButton: FC<{plan: PlanRead}> = ({plan: {id, quoteDocumentId}}) => {
   const sheet = useDisclosure();
   const decline = useWrite(useDeclinePlan(), {
     successMessage: t('plans.decline.success'),
-    // The plan is a draft again, which a patient cannot read.
+    // A patient can no longer read the plan or its quote, which may be the previous screen.
     onSuccess: () =>
-      audience === 'patient' ? navigation.goBack() : sheet.close(),
+      audience === 'patient'
+        ? navigation.dispatch(StackActions.popToTop())
+        : sheet.close(),
   });
 
   if (!quoteDocumentId) {

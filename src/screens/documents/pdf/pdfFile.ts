@@ -13,7 +13,7 @@ const createSlug = (text: string): string =>
   (normalizeText(text).match(/[a-z0-9]+/g) ?? []).join('-');
 
 /** The recipient of a shared file sees its name, and `path` makes it unique. */
-export const getPdfFileName = ({path, title}: PdfSource): string =>
+const getPdfFileName = ({path, title}: PdfSource): string =>
   `${createSlug(`${title.slice(0, MAX_TITLE_LENGTH)} ${path}`)}.pdf`;
 
 /** Returns the URI of a fresh download or, without a connection, of the previous one. */
