@@ -1,63 +1,19 @@
-"""Page layout, off the event loop."""
+"""Rendering in a child process, because reportlab in a thread would hold the worker's GIL."""
 
-import asyncio
-from concurrent.futures import ThreadPoolExecutor
-from functools import partial
-from io import BytesIO
+from anyio import CapacityLimiter, to_process
 
-from reportlab.platypus import BaseDocTemplate, Frame, PageTemplate
+from prontia.pdf.content import PdfContent
 
-from prontia.pdf import styles
-from prontia.pdf.canvas import NumberedCanvas
-from prontia.pdf.content import Letterhead, PdfContent, SignatureRow
-from prontia.pdf.flowables import build_flowables, build_letterhead, build_paragraph
-
-_LETTERHEAD_TOP_MARGIN = 40
-_LETTERHEAD_BOTTOM_MARGIN = 22
-
-# One thread, because reportlab reads a registered font through one shared file position.
-_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf")
+# One process for each worker, so that a burst of PDFs leaves CPU time for other requests.
+_limiter = CapacityLimiter(1)
 
 
 async def render_pdf(content: PdfContent) -> bytes:
-    return await asyncio.get_running_loop().run_in_executor(_executor, _build_pdf, content)
+    return await to_process.run_sync(_run_layout, content, limiter=_limiter)
 
 
-def _build_pdf(content: PdfContent) -> bytes:
-    flowables = [build_paragraph(content.title, styles.TITLE)]
-    for block in content.blocks:
-        if isinstance(block, SignatureRow):
-            # A page that holds only signatures could be attached to any other text.
-            flowables[-1].keepWithNext = True
-        flowables.extend(build_flowables(block))
-    output = BytesIO()
-    template = BaseDocTemplate(
-        output,
-        pagesize=(styles.PAGE_WIDTH, styles.PAGE_HEIGHT),
-        pageTemplates=[_build_page_template(content.letterhead)],
-        title=content.title,
-        author=content.letterhead.name,
-        creator="Prontia",
-        lang=content.locale.value,
-        initialFontName=styles.REGULAR_FONT,
-    )
-    template.build(flowables, canvasmaker=partial(NumberedCanvas, content))
-    return output.getvalue()
+def _run_layout(content: PdfContent) -> bytes:
+    # Imported here, so that only the child process loads reportlab and the fonts.
+    from prontia.pdf.layout import build_pdf
 
-
-def _build_page_template(letterhead: Letterhead) -> PageTemplate:
-    header = build_letterhead(letterhead)
-    _, header_height = header.wrap(styles.CONTENT_WIDTH, styles.PAGE_HEIGHT)
-    header_bottom = styles.PAGE_HEIGHT - _LETTERHEAD_TOP_MARGIN - header_height
-    frame = Frame(
-        styles.MARGIN,
-        styles.MARGIN,
-        width=styles.CONTENT_WIDTH,
-        height=header_bottom - _LETTERHEAD_BOTTOM_MARGIN - styles.MARGIN,
-        leftPadding=0,
-        rightPadding=0,
-    )
-    return PageTemplate(
-        frames=[frame],
-        onPage=lambda canvas, _template: header.drawOn(canvas, styles.MARGIN, header_bottom),
-    )
+    return build_pdf(content)

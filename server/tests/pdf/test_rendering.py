@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from prontia.i18n import Locale
@@ -14,7 +12,7 @@ from prontia.pdf.content import (
     SignatureRow,
     Text,
 )
-from prontia.pdf.rendering import render_pdf
+from prontia.pdf.layout import build_pdf
 from tests.support.documents import extract_page_texts
 
 LETTERHEAD = Letterhead("Clínica Aurora", "Rua Augusta, 10", "1133334444")
@@ -23,7 +21,7 @@ MARKUP = "<b>1 < 2 &amp; <font"
 
 def render_page_texts(*blocks, letterhead=LETTERHEAD):
     content = PdfContent(letterhead=letterhead, locale=Locale.EN, title="Title", blocks=blocks)
-    return extract_page_texts(asyncio.run(render_pdf(content)))
+    return extract_page_texts(build_pdf(content))
 
 
 def test_every_page_has_the_letterhead_and_its_number():
