@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 import asyncpg
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -28,6 +29,8 @@ CONNECTION_ERRORS: tuple[type[Exception], ...] = (
     asyncpg.OperatorInterventionError,
     asyncpg.TooManyConnectionsError,
 )
+
+logger = structlog.get_logger()
 
 
 class ErrorResponse(ApiModel):
@@ -83,6 +86,9 @@ def _convert_framework_error(error: HTTPException) -> ApiError:
 
 async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
     api_error = convert_error(error)
+    # Starlette re-raises, for uvicorn to log, only what the handler of Exception receives.
+    if isinstance(error, exc.DBAPIError) and isinstance(api_error, InternalError):
+        logger.error("statement_failed", exc_info=error)
     body = ErrorResponse(
         code=api_error.code,
         detail=api_error.detail,
