@@ -30,7 +30,10 @@ class AnamnesisTemplate(ClinicRow, table=True):
 
 class AnamnesisResponse(IdempotentRow, table=True):
     __tablename__ = "anamnesis_response"
-    __table_args__ = (Index(None, "clinic_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "clinic_id", "created_at", "id"),
+        Index(None, "clinic_id", "status", "created_at", "id"),
+    )
 
     template_id: UUID = Field(foreign_key="anamnesis_template.id")
     patient_id: UUID = Field(foreign_key="patient.id", index=True)

@@ -49,6 +49,7 @@ class Document(IdempotentRow, table=True):
         Index(None, "patient_id", "created_at", "id"),
         Index(None, "clinic_id", "created_at", "id"),
         Index(None, "clinic_id", "status", "created_at", "id"),
+        Index(None, "clinic_id", "type", "created_at", "id"),
     )
 
     patient_id: UUID = Field(foreign_key="patient.id")

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.clock import get_now
@@ -22,6 +22,8 @@ async def mark_no_shows(session: AsyncSession) -> None:
             Appointment.status == AppointmentStatus.SCHEDULED,
             Appointment.start <= get_now() - NO_SHOW_DELAY,
         )
+        # Without an order, PostgreSQL expects an early match and scans the table.
+        .order_by(col(Appointment.start))
         .limit(BATCH_SIZE)
         # A locked row belongs to a check-in in progress, or to this job on another worker.
         .with_for_update(key_share=True, skip_locked=True)

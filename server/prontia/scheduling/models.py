@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field
 
 from prontia.accounts.codes import generate_code
@@ -34,6 +34,7 @@ class Appointment(IdempotentRow, table=True):
         Index(None, "clinic_id", "start", "id"),
         Index(None, "professional_id", "start"),
         Index(None, "patient_id", "start"),
+        Index("ix_appointment_scheduled", "start", postgresql_where=text("status = 'scheduled'")),
     )
 
     patient_id: UUID = Field(foreign_key="patient.id")

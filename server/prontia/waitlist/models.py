@@ -23,6 +23,7 @@ class OfferStatus(StrEnum):
 
 class WaitlistEntry(IdempotentRow, table=True):
     __tablename__ = "waitlist_entry"
+    __table_args__ = (Index(None, "clinic_id", "expires_at"),)
 
     patient_id: UUID = Field(foreign_key="patient.id", index=True)
     professional_id: UUID = Field(foreign_key="professional.id", index=True)

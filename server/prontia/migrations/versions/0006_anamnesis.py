@@ -55,3 +55,8 @@ def upgrade() -> None:
         "anamnesis_response",
         ["clinic_id", "created_at", "id"],
     )
+    op.create_index(
+        op.f("ix_anamnesis_response_clinic_id_status_created_at_id"),
+        "anamnesis_response",
+        ["clinic_id", "status", "created_at", "id"],
+    )

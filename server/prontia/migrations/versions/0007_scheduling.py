@@ -45,6 +45,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_appointment_professional_id_start"), "appointment", ["professional_id", "start"]
     )
+    op.create_index(
+        "ix_appointment_scheduled",
+        "appointment",
+        ["start"],
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
     op.create_table(
         "schedule_block",
         sa.Column("id", sa.Uuid(), nullable=False),

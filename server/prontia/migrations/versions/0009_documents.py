@@ -69,6 +69,11 @@ def _create_tables() -> None:
         ["clinic_id", "status", "created_at", "id"],
     )
     op.create_index(
+        op.f("ix_document_clinic_id_type_created_at_id"),
+        "document",
+        ["clinic_id", "type", "created_at", "id"],
+    )
+    op.create_index(
         op.f("ix_document_patient_id_created_at_id"), "document", ["patient_id", "created_at", "id"]
     )
     op.create_table(

@@ -60,6 +60,11 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["service_id"], ["service.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(
+        op.f("ix_waitlist_entry_clinic_id_expires_at"),
+        "waitlist_entry",
+        ["clinic_id", "expires_at"],
+    )
     op.create_index(op.f("ix_waitlist_entry_patient_id"), "waitlist_entry", ["patient_id"])
     op.create_index(
         op.f("ix_waitlist_entry_professional_id"), "waitlist_entry", ["professional_id"]
