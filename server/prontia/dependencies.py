@@ -20,7 +20,10 @@ _bearer_scheme = OAuth2PasswordBearer(tokenUrl="/auth/login", auto_error=False)
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.state.session_factory() as session:
+    """A GET writes at most one audit event, so it skips the round trips of BEGIN and COMMIT."""
+    state = request.state
+    factory = state.autocommit_session_factory if request.method == "GET" else state.session_factory
+    async with factory() as session:
         yield session
         await session.commit()
 

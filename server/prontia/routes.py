@@ -21,7 +21,11 @@ from prontia.scheduling.router import router as scheduling_router
 from prontia.timeclock.router import router as timeclock_router
 from prontia.waitlist.router import router as waitlist_router
 
+# A request is matched against each route in turn, so the three busiest routers are first.
 ROUTERS = [
+    scheduling_router,
+    patients_router,
+    home_router,
     accounts_router,
     agenda_router,
     anamnesis_router,
@@ -32,14 +36,11 @@ ROUTERS = [
     documents_router,
     flow_router,
     health_router,
-    home_router,
     notifications_router,
-    patients_router,
     plans_router,
     record_router,
     recovery_router,
     reports_router,
-    scheduling_router,
     timeclock_router,
     waitlist_router,
 ]

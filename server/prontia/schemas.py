@@ -3,7 +3,7 @@
 import unicodedata
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
@@ -30,6 +30,11 @@ class ApiModel(BaseModel):
         from_attributes=True,
         allow_inf_nan=False,
     )
+
+    @classmethod
+    def from_row(cls, row: object) -> Self:
+        """Read `row` by field name. Each alias missing from an object costs an AttributeError."""
+        return cls.model_validate(row, by_alias=False, by_name=True)
 
 
 class CreateRequest(ApiModel):

@@ -2,7 +2,8 @@
 
 from uuid import UUID, uuid4
 
-from sqlmodel import select
+from sqlalchemy import bindparam, exists
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.anamnesis.models import AnamnesisResponse, AnamnesisTemplate
@@ -17,16 +18,19 @@ from prontia.patients.models import Patient
 from prontia.queries import lock_row, select_in_scope
 from prontia.scope import Actor, create_system_actor
 
+_FIRST_TEMPLATE = select(AnamnesisTemplate).where(
+    AnamnesisTemplate.clinic_id == bindparam("clinic_id"),
+    AnamnesisTemplate.is_default,
+    ~exists().where(col(AnamnesisResponse.patient_id) == bindparam("patient_id")),
+)
+
 
 async def assign_default_anamnesis(session: AsyncSession, patient: Patient) -> None:
     """Assign the clinic's default template if the locked `patient` has no response."""
-    actor = create_system_actor(patient.clinic_id)
-    responses = select(AnamnesisResponse.id).where(AnamnesisResponse.patient_id == patient.id)
-    statement = select_in_scope(actor, AnamnesisTemplate).where(
-        AnamnesisTemplate.is_default, ~responses.exists()
-    )
-    template = (await session.exec(statement)).one_or_none()
+    params = {"clinic_id": patient.clinic_id, "patient_id": patient.id}
+    template = (await session.exec(_FIRST_TEMPLATE, params=params)).one_or_none()
     if template is not None:
+        actor = create_system_actor(patient.clinic_id)
         await _assign_response(session, actor, patient, build_response(patient, template))
 
 

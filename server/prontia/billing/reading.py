@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam
+from sqlalchemy import Row
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -20,7 +20,7 @@ from prontia.clock import get_today
 from prontia.errors import NotFoundError
 from prontia.pagination import SortKey, fetch_page
 from prontia.patients.models import Patient
-from prontia.queries import build_scope_condition
+from prontia.queries import bind_any_id, build_scope_condition
 from prontia.schemas import Page
 from prontia.scope import ClinicScope
 
@@ -64,7 +64,7 @@ _PAYMENTS: Select[Any] = (
         col(Payment.reversal_reason).label("stored_reason"),
     )
     .join_from(Payment, User, col(User.id) == Payment.received_by)
-    .where(Payment.title_id == any_(bindparam("title_ids", type_=ARRAY(Uuid))))
+    .where(Payment.title_id == bind_any_id("title_ids"))
     .order_by(col(Payment.paid_at), col(Payment.created_at))
 )
 
@@ -96,10 +96,11 @@ async def list_plan_titles(
     """Return the plans' uncancelled titles, by due date."""
     statement = (
         _select_titles(scope)
-        .where(col(Title.plan_id).in_(plan_ids), Title.status != TitleStatus.CANCELLED)
+        .where(Title.plan_id == bind_any_id("plan_ids"), Title.status != TitleStatus.CANCELLED)
         .order_by(col(Title.due_date))
     )
-    return await _load_title_reads(session, scope, (await session.exec(statement)).all())
+    rows = (await session.exec(statement, params={"plan_ids": plan_ids})).all()
+    return await _load_title_reads(session, scope, rows)
 
 
 def _select_titles(scope: ClinicScope) -> Select[Any]:

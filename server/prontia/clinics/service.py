@@ -47,12 +47,12 @@ async def list_catalog_rows(
 
 async def list_issuers(session: AsyncSession, actor: Actor) -> list[IssuerRead]:
     statement = select_in_scope(actor, Issuer).where(Issuer.active).order_by(Issuer.legal_name)
-    return [IssuerRead.model_validate(issuer) for issuer in await session.exec(statement)]
+    return [IssuerRead.from_row(issuer) for issuer in await session.exec(statement)]
 
 
 async def list_services(session: AsyncSession, actor: Actor) -> list[ServiceRead]:
     statement = select_in_scope(actor, Service).where(Service.active).order_by(Service.name)
-    return [ServiceRead.model_validate(service) for service in await session.exec(statement)]
+    return [ServiceRead.from_row(service) for service in await session.exec(statement)]
 
 
 async def list_professionals(session: AsyncSession, actor: Actor) -> list[ProfessionalRead]:
@@ -87,5 +87,5 @@ async def group_working_hours(
         col(WorkingHours.weekday), col(WorkingHours.start)
     )
     for interval in await session.exec(statement):
-        working_hours[interval.professional_id].append(WorkingInterval.model_validate(interval))
+        working_hours[interval.professional_id].append(WorkingInterval.from_row(interval))
     return working_hours

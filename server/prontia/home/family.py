@@ -63,4 +63,4 @@ async def _load_next_appointments(
         .order_by(col(Appointment.patient_id), col(Appointment.start))
     )
     rows = await session.exec(statement)
-    return {row.patient_id: FamilyAppointment.model_validate(row) for row in rows}
+    return {row.patient_id: FamilyAppointment.from_row(row) for row in rows}

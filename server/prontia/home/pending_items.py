@@ -20,6 +20,7 @@ from prontia.home.schemas import (
     PendingTitle,
 )
 from prontia.plans.models import PlanStatus, TreatmentPlan
+from prontia.queries import bind_any_id
 from prontia.waitlist.offers import list_available_offers
 from prontia.waitlist.recalls import list_due_recalls
 
@@ -28,7 +29,7 @@ _DOCUMENTS: Select[Any] = (
         col(Document.patient_id), col(Document.id), col(Document.title), col(Document.released_at)
     )
     .where(
-        col(Document.patient_id).in_(bindparam("patient_ids")),
+        Document.patient_id == bind_any_id("patient_ids"),
         Document.status == DocumentStatus.PENDING_SIGNATURE,
         col(Document.withdrawn_at).is_(None),
     )
@@ -37,7 +38,7 @@ _DOCUMENTS: Select[Any] = (
 _ANAMNESES = (
     select(AnamnesisResponse)
     .where(
-        col(AnamnesisResponse.patient_id).in_(bindparam("patient_ids")),
+        AnamnesisResponse.patient_id == bind_any_id("patient_ids"),
         AnamnesisResponse.status == AnamnesisStatus.DRAFT,
     )
     .order_by(col(AnamnesisResponse.created_at))
@@ -50,7 +51,7 @@ _QUOTES: Select[Any] = (
         col(TreatmentPlan.total),
     )
     .where(
-        col(TreatmentPlan.patient_id).in_(bindparam("patient_ids")),
+        TreatmentPlan.patient_id == bind_any_id("patient_ids"),
         TreatmentPlan.status == PlanStatus.PROPOSED,
     )
     .order_by(col(TreatmentPlan.quoted_at))
@@ -64,7 +65,7 @@ _OVERDUE_TITLES: Select[Any] = (
         col(Title.due_date),
     )
     .where(
-        col(Title.patient_id).in_(bindparam("patient_ids")),
+        Title.patient_id == bind_any_id("patient_ids"),
         Title.status == TitleStatus.OPEN,
         Title.due_date < bindparam("today"),
     )
@@ -81,13 +82,13 @@ async def load_pending_items(
     for offer in await list_available_offers(session, patient_ids):
         items[offer.patient_id].slot_offers.append(offer)
     for row in await session.exec(_DOCUMENTS, params=params):
-        items[row.patient_id].documents.append(PendingDocument.model_validate(row))
+        items[row.patient_id].documents.append(PendingDocument.from_row(row))
     for response in await session.exec(_ANAMNESES, params=params):
         items[response.patient_id].anamneses.append(_build_pending_anamnesis(response))
     for row in await session.exec(_QUOTES, params=params):
-        items[row.patient_id].quotes.append(PendingQuote.model_validate(row))
+        items[row.patient_id].quotes.append(PendingQuote.from_row(row))
     for row in await session.exec(_OVERDUE_TITLES, params=params):
-        items[row.patient_id].overdue_titles.append(PendingTitle.model_validate(row))
+        items[row.patient_id].overdue_titles.append(PendingTitle.from_row(row))
     for recall in await list_due_recalls(session, patient_ids, today):
         items[recall.patient_id].recalls.append(recall)
     return items

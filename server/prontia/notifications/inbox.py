@@ -28,7 +28,7 @@ async def list_notifications(
 ) -> Page[NotificationRead]:
     statement = select(Notification).where(_build_inbox_condition(user_id))
     page = await fetch_page(session, statement, _SORT_KEY, query, descending=True)
-    items = [NotificationRead.model_validate(row) for row in page.rows]
+    items = [NotificationRead.from_row(row) for row in page.rows]
     return Page(items=items, next_cursor=page.next_cursor)
 
 

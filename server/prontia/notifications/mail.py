@@ -5,6 +5,7 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import bindparam
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -63,6 +64,12 @@ MAIL_TEXTS = {
     ),
 }
 
+_LOGIN_ADDRESSES = (
+    select(User.email, User.locale)
+    .join(Membership)
+    .where(Membership.patient_id == bindparam("patient_id"), IS_MEMBERSHIP_IN_FORCE)
+)
+
 
 async def enqueue_notification_mail(
     session: AsyncSession, patient_id: UUID, kind: NotificationKind, details: dict[str, str]
@@ -87,10 +94,6 @@ async def _get_recipient_locales(
     session: AsyncSession, clinic: Clinic, patient: Patient
 ) -> dict[str, Locale]:
     """Map the record's address, and those of the patient's and guardians' logins, to a locale."""
-    statement = (
-        select(User.email, User.locale)
-        .join(Membership)
-        .where(Membership.patient_id == patient.id, IS_MEMBERSHIP_IN_FORCE)
-    )
-    recipients = [(patient.email, None), *await session.exec(statement)]
+    login_addresses = await session.exec(_LOGIN_ADDRESSES, params={"patient_id": patient.id})
+    recipients = [(patient.email, None), *login_addresses]
     return {email.lower(): Locale(locale or clinic.locale) for email, locale in recipients if email}

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, func, or_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from prontia.database import force_custom_plans
 from prontia.patients.models import Patient
 from prontia.patients.schemas import PatientInput, PatientRead
 from prontia.patients.search import build_search_condition
@@ -28,7 +29,8 @@ async def list_duplicates(
         .order_by(col(Patient.name))
         .limit(MAX_DUPLICATE_COUNT)
     )
-    return [PatientRead.model_validate(patient) for patient in await session.exec(statement)]
+    async with force_custom_plans(session):
+        return [PatientRead.from_row(patient) for patient in await session.exec(statement)]
 
 
 def _build_similarity_condition(candidate: PatientInput) -> ColumnElement[bool]:

@@ -22,8 +22,8 @@ async def lock_plan(session: AsyncSession, scope: ClinicScope, plan_id: UUID) ->
     return await lock_row(session, scope, TreatmentPlan, plan_id)
 
 
-async def list_plan_items(session: AsyncSession, *plan_ids: UUID) -> Sequence[PlanItem]:
-    statement = select(PlanItem).where(col(PlanItem.plan_id).in_(plan_ids))
+async def list_plan_items(session: AsyncSession, plan_id: UUID) -> Sequence[PlanItem]:
+    statement = select(PlanItem).where(PlanItem.plan_id == plan_id)
     return (await session.exec(statement.order_by(col(PlanItem.position)))).all()
 
 

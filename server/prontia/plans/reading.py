@@ -20,10 +20,9 @@ from prontia.pagination import SortKey, fetch_page
 from prontia.patients.age import is_minor_login
 from prontia.patients.models import Patient
 from prontia.plans import rules
-from prontia.plans.access import list_plan_items
-from prontia.plans.models import PlanStatus, TreatmentPlan
+from prontia.plans.models import PlanItem, PlanStatus, TreatmentPlan
 from prontia.plans.schemas import PlanItemRead, PlanQuery, PlanRead
-from prontia.queries import build_scope_condition
+from prontia.queries import bind_any_id, build_scope_condition
 from prontia.schemas import Instant, Page
 from prontia.scope import ClinicScope
 
@@ -58,6 +57,21 @@ _WAS_APPROVED = col(TreatmentPlan.approved_at).is_not(None)
 _STAFF_PLANS = _PROJECTION.outerjoin(Document, _IS_CONTRACT)
 _PATIENT_PLANS = _PROJECTION.outerjoin(Document, _IS_RELEASED_CONTRACT).where(
     _IS_PROPOSED | _WAS_APPROVED
+)
+_ITEMS: Select[Any] = (
+    Select(
+        col(PlanItem.id),
+        col(PlanItem.plan_id),
+        col(PlanItem.procedure),
+        col(PlanItem.teeth),
+        col(PlanItem.description),
+        col(PlanItem.qty),
+        col(PlanItem.unit_price),
+        (col(PlanItem.unit_price) * col(PlanItem.qty)).label("subtotal"),
+        col(PlanItem.completed_at),
+    )
+    .where(PlanItem.plan_id == bind_any_id("plan_ids"))
+    .order_by(col(PlanItem.position))
 )
 
 
@@ -94,8 +108,8 @@ async def _load_plan_reads(
         return []
     plan_ids = [row.id for row in rows]
     items = defaultdict(list)
-    for item in await list_plan_items(session, *plan_ids):
-        items[item.plan_id].append(PlanItemRead.model_validate(item))
+    for item in await session.exec(_ITEMS, params={"plan_ids": plan_ids}):
+        items[item.plan_id].append(PlanItemRead(**item._asdict()))
     titles = defaultdict(list)
     for title in await list_plan_titles(session, scope, *plan_ids):
         titles[title.plan_id].append(title)

@@ -45,4 +45,4 @@ async def list_tooth_procedures(
     """Return the pending items that name a tooth, and then the completed ones, latest first."""
     patient = await get_row(session, scope, Patient, patient_id)
     rows = await session.exec(_PROCEDURES.where(TreatmentPlan.patient_id == patient.id))
-    return [ToothProcedureRead.model_validate(row) for row in rows]
+    return [ToothProcedureRead.from_row(row) for row in rows]

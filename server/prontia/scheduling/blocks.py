@@ -39,7 +39,7 @@ async def list_blocks(
         )
         .order_by(col(ScheduleBlock.start))
     )
-    return [BlockRead.model_validate(block) for block in await session.exec(statement)]
+    return [BlockRead.from_row(block) for block in await session.exec(statement)]
 
 
 async def create_block(

@@ -1,5 +1,6 @@
 """Appointments as the API returns them: one projected query, without ORM objects."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -65,16 +66,25 @@ def select_appointments(scope: ClinicScope) -> Select[Any]:
 
 
 def build_appointment_read(scope: ClinicScope, row: Row[Any]) -> AppointmentRead:
-    values = row._asdict()
+    return _build_from_values(scope, row._asdict())
+
+
+def build_appointment_reads(scope: ClinicScope, rows: Sequence[Row[Any]]) -> list[AppointmentRead]:
+    # Row._asdict would collect the column names again for each row.
+    column_names = rows[0]._fields if rows else ()
+    return [_build_from_values(scope, dict(zip(column_names, row, strict=True))) for row in rows]
+
+
+def _build_from_values(scope: ClinicScope, values: dict[str, Any]) -> AppointmentRead:
     status, start = values["status"], values["start"]
-    return AppointmentRead(
-        **values,
+    values.update(
         can_cancel=rules.can_cancel(scope, status, start),
         can_reschedule=rules.can_reschedule(scope, status, start),
         can_confirm=rules.can_confirm(status, values["confirmed_at"]),
         can_check_in=rules.can_check_in(scope, status, start),
         allowed_statuses=rules.list_allowed_statuses(scope, status),
     )
+    return AppointmentRead.from_row(values)
 
 
 def build_upcoming_condition(scope: ClinicScope) -> ColumnElement[bool]:
@@ -111,5 +121,4 @@ async def list_appointments(
         is_upcoming = build_upcoming_condition(scope)
         statement = statement.where(~is_upcoming if is_past else is_upcoming)
     page = await fetch_page(session, statement, _SORT_KEY, query, descending=is_past)
-    items = [build_appointment_read(scope, row) for row in page.rows]
-    return Page(items=items, next_cursor=page.next_cursor)
+    return Page(items=build_appointment_reads(scope, page.rows), next_cursor=page.next_cursor)

@@ -3,12 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, time, timedelta
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, null, union_all
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from prontia.clinics.models import Professional, WorkingHours
 from prontia.clinics.schemas import MAX_DURATION_MINUTES
@@ -30,7 +32,7 @@ IS_APPOINTMENT_ACTIVE = (col(Appointment.status) != AppointmentStatus.CANCELLED)
 _WORKING_HOURS = select(WorkingHours.weekday, col(WorkingHours.start), col(WorkingHours.end)).where(
     WorkingHours.professional_id == bindparam("professional_id")
 )
-_BLOCKS = select(ScheduleBlock.start, ScheduleBlock.end).where(
+_BLOCKS = select(null(), ScheduleBlock.start, ScheduleBlock.end).where(
     ScheduleBlock.clinic_id == bindparam("clinic_id"),
     or_(
         ScheduleBlock.professional_id == bindparam("professional_id"),
@@ -49,6 +51,8 @@ _APPOINTMENTS = select(Appointment.professional_id, Appointment.start, Appointme
     col(Appointment.id).is_distinct_from(bindparam("ignored_appointment_id")),
     IS_APPOINTMENT_ACTIVE,
 )
+# professional_id is null in the rows of blocks.
+_OCCUPIED_TIMES: Select[Any] = Select(union_all(_APPOINTMENTS, _BLOCKS).subquery())
 
 
 @dataclass(frozen=True)
@@ -110,15 +114,18 @@ async def load_schedule(
         "earliest_start": period.start - MAX_APPOINTMENT_DURATION,
         "period_end": period.end,
     }
-    appointments: list[Interval] = []
-    patient_appointments: list[Interval] = []
-    for professional_id, start, end in await session.exec(_APPOINTMENTS, params=params):
-        intervals = appointments if professional_id == professional.id else patient_appointments
-        intervals.append(Interval(start, end))
+    blocks, appointments, patient_appointments = [], [], []
+    for professional_id, start, end in await session.exec(_OCCUPIED_TIMES, params=params):
+        if professional_id is None:
+            blocks.append(Interval(start, end))
+        elif professional_id == professional.id:
+            appointments.append(Interval(start, end))
+        else:
+            patient_appointments.append(Interval(start, end))
     return Schedule(
         timezone=timezone,
         working_hours=(await session.exec(_WORKING_HOURS, params=params)).all(),
-        blocks=[Interval(start, end) for start, end in await session.exec(_BLOCKS, params=params)],
+        blocks=blocks,
         appointments=appointments,
         patient_appointments=patient_appointments,
     )

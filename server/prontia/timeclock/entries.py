@@ -84,14 +84,15 @@ async def list_todays_entries(
 ) -> Page[ClockEntryRead]:
     statement = _select_todays_entries(scope)
     page = await fetch_page(session, statement, _SORT_KEY, query, descending=True)
-    items = [ClockEntryRead.model_validate(entry) for entry in page.rows]
+    items = [ClockEntryRead.from_row(entry) for entry in page.rows]
     return Page(items=items, next_cursor=page.next_cursor)
 
 
 async def get_status(session: AsyncSession, scope: ClinicScope) -> ClockStatusRead:
     last_entry = await find_last_counted_entry(session, scope, scope.user_id)
     statement = _select_todays_entries(scope).where(IS_ENTRY_COUNTED).order_by(col(ClockEntry.at))
-    todays_shifts = build_shifts(await session.exec(statement))
+    counted_entries = await session.exec(statement)
+    todays_shifts = build_shifts(counted_entries)
     return ClockStatusRead(
         next_kind=_get_next_kind(last_entry),
         last_counted_at=last_entry.at if last_entry else None,

@@ -64,8 +64,8 @@ async def confirm_shift(session: Session, scope: ManagerScope, entry_id: UUID) -
 async def list_timesheets(
     session: Session, scope: ManagerScope, query: Annotated[TimesheetQuery, Query()]
 ) -> Page[TimesheetSummary]:
-    team_timesheets = await timesheets.list_timesheets(session, scope, query.first_date)
-    return Page(items=list(team_timesheets), next_cursor=None)
+    summaries = await timesheets.list_timesheet_summaries(session, scope, query.first_date)
+    return Page(items=summaries, next_cursor=None)
 
 
 @router.get("/timesheets/{user_id}")

@@ -4,6 +4,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import NamedTuple
+from uuid import UUID
 
 from prontia.clock import get_now
 from prontia.timeclock.models import ClockEntry, ClockKind
@@ -17,10 +19,24 @@ class ShiftFlag(StrEnum):
     MISSING_OUT = "missing_out"
 
 
+class PartialEntry(NamedTuple):
+    """The columns of ClockEntry that shifts use. They load much faster than ORM objects."""
+
+    id: UUID
+    kind: ClockKind
+    at: datetime
+    accepted: bool
+    is_counted: bool
+    confirmed_shift_start: datetime | None
+
+
+ShiftEntry = ClockEntry | PartialEntry
+
+
 @dataclass(frozen=True)
 class Shift:
     # A clock-in and a clock-out, or only one of them.
-    entries: list[ClockEntry]
+    entries: list[ShiftEntry]
     is_latest: bool
 
     @property
@@ -37,24 +53,26 @@ class Shift:
 
     @property
     def flag(self) -> ShiftFlag | None:
-        if self.start is None:
+        start, end = self.start, self.end
+        if start is None:
             return ShiftFlag.MISSING_IN
-        is_too_long = (self.end or get_now()) - self.start > MAX_SHIFT_DURATION
-        if self.end is None:
+        is_too_long = (end or get_now()) - start > MAX_SHIFT_DURATION
+        if end is None:
             return ShiftFlag.MISSING_OUT if is_too_long or not self.is_latest else None
         return ShiftFlag.TOO_LONG if is_too_long and not self.is_confirmed else None
 
     @property
     def worked_minutes(self) -> int:
         """Ignore seconds, so that the result agrees with the times that a timesheet shows."""
-        if self.start is None or self.end is None or self.flag is not None:
+        start, end = self.start, self.end
+        if start is None or end is None or self.flag is not None:
             return 0
-        return (self.end - self.start.replace(second=0, microsecond=0)) // timedelta(minutes=1)
+        return (end - start.replace(second=0, microsecond=0)) // timedelta(minutes=1)
 
 
-def build_shifts(entries: Iterable[ClockEntry]) -> list[Shift]:
+def build_shifts(entries: Iterable[ShiftEntry]) -> list[Shift]:
     """Pair one user's `entries`, given in time order. Only a correction breaks the alternation."""
-    groups: list[list[ClockEntry]] = []
+    groups: list[list[ShiftEntry]] = []
     for entry in entries:
         if not entry.is_counted:
             continue

@@ -44,7 +44,7 @@ async def list_entries(
 ) -> Page[WaitlistEntryRead]:
     statement = _ENTRIES.where(build_scope_condition(scope, WaitlistEntry), IS_ENTRY_OPEN)
     page = await fetch_page(session, statement, _SORT_KEY, query)
-    items = [WaitlistEntryRead.model_validate(row) for row in page.rows]
+    items = [WaitlistEntryRead.from_row(row) for row in page.rows]
     return Page(items=items, next_cursor=page.next_cursor)
 
 

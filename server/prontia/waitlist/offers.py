@@ -3,7 +3,6 @@
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -12,7 +11,7 @@ from prontia.clinics.models import Professional
 from prontia.clock import get_now
 from prontia.errors import NotFoundError
 from prontia.notifications.models import NotificationKind
-from prontia.queries import build_scope_condition, lock_row
+from prontia.queries import bind_any_id, build_scope_condition, lock_row
 from prontia.scheduling.errors import SlotUnavailableError
 from prontia.scheduling.schemas import AppointmentCreate, RescheduleRequest
 from prontia.scheduling.service import book_appointment, reschedule_appointment
@@ -42,7 +41,7 @@ _OFFERS = join_entry_details(
     ).join_from(SlotOffer, WaitlistEntry)
 )
 _AVAILABLE_OFFERS = _OFFERS.where(
-    col(SlotOffer.patient_id).in_(bindparam("patient_ids")), IS_OFFER_AVAILABLE
+    SlotOffer.patient_id == bind_any_id("patient_ids"), IS_OFFER_AVAILABLE
 ).order_by(col(SlotOffer.start))
 _UNAVAILABLE_OFFERS = (
     join_entry_details(
@@ -68,7 +67,7 @@ async def list_available_offers(
     session: AsyncSession, patient_ids: list[UUID]
 ) -> list[SlotOfferRead]:
     rows = await session.exec(_AVAILABLE_OFFERS, params={"patient_ids": patient_ids})
-    return [SlotOfferRead.model_validate(row) for row in rows]
+    return [SlotOfferRead.from_row(row) for row in rows]
 
 
 async def accept_offer(session: AsyncSession, scope: ClinicScope, offer_id: UUID) -> UUID:

@@ -15,7 +15,7 @@ from prontia.clinics.models import Professional
 from prontia.clock import get_day_start, get_local_date, get_today
 from prontia.pagination import PageQuery, SortKey, fetch_page
 from prontia.patients.models import Patient
-from prontia.queries import build_scope_condition, lock_row
+from prontia.queries import bind_any_id, build_scope_condition, lock_row
 from prontia.scheduling.errors import AppointmentStatusError
 from prontia.scheduling.models import Appointment, AppointmentStatus
 from prontia.scheduling.schedule import IS_APPOINTMENT_ACTIVE
@@ -49,13 +49,13 @@ _RECALLS: Select[Any] = (
     .join(_FinishedAppointment, col(_FinishedAppointment.id) == Recall.appointment_id)
     .join(Professional, col(Professional.id) == _FinishedAppointment.professional_id)
 )
-_OPEN_RECALLS = _RECALLS.where(
-    col(Patient.archived_at).is_(None), ~_RETURNS.where(IS_APPOINTMENT_ACTIVE).exists()
-)
-_DUE_RECALLS = _OPEN_RECALLS.where(Recall.due_date <= bindparam("today"))
-_PATIENTS_DUE_RECALLS = _DUE_RECALLS.where(col(Recall.patient_id).in_(bindparam("patient_ids")))
-_DUE_RECALL_COUNT = select(func.count()).select_from(
-    _DUE_RECALLS.where(Recall.clinic_id == bindparam("clinic_id")).subquery()
+_IS_OPEN = col(Patient.archived_at).is_(None) & ~_RETURNS.where(IS_APPOINTMENT_ACTIVE).exists()
+_IS_DUE = _IS_OPEN & (col(Recall.due_date) <= bindparam("today"))
+_PATIENTS_DUE_RECALLS = _RECALLS.where(_IS_DUE, Recall.patient_id == bind_any_id("patient_ids"))
+_DUE_RECALL_COUNT = (
+    select(func.count())
+    .join_from(Recall, Patient)
+    .where(_IS_DUE, Recall.clinic_id == bindparam("clinic_id"))
 )
 
 
@@ -87,7 +87,7 @@ async def delete_recall(session: AsyncSession, scope: ClinicScope, recall_id: UU
 async def list_recalls(
     session: AsyncSession, scope: ClinicScope, query: PageQuery
 ) -> Page[RecallRead]:
-    statement = _OPEN_RECALLS.where(build_scope_condition(scope, Recall))
+    statement = _RECALLS.where(build_scope_condition(scope, Recall), _IS_OPEN)
     page = await fetch_page(session, statement, _SORT_KEY, query)
     today = get_today(scope.timezone)
     items = [_build_recall_read(row, today) for row in page.rows]
