@@ -39,6 +39,8 @@ demoTest("a physician's day", async ({phone}) => {
   await captureScene(phone, 'today-medical');
   await phone.getButton('Walk-in').click();
   await captureScene(phone, 'appointment-form-medical');
+  await phone.getButton(/^Professional/).click();
+  await captureScene(phone, 'appointment-form-busy-professionals');
 });
 
 test('the queue', async ({clinic, patient, otherPatient, staff, phone}) => {

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import type {AppointmentRead} from '../../api/generated/api.schemas';
-import {getShortName} from '../../utils/names';
 import {joinDetails} from '../../utils/text';
 import Row from '../layout/Row';
 import AlertPills from './AlertPills';
 import AppointmentCard from './AppointmentCard';
+import {formatProfessionalName} from './describeAppointment';
 
 interface Props {
   appointment: AppointmentRead;
@@ -28,7 +28,7 @@ const StaffAppointmentCard: FC<Props> = ({
       title={patientName}
       subtitle={joinDetails(
         service,
-        showsProfessional && getShortName(professionalName),
+        showsProfessional && formatProfessionalName(professionalName),
       )}
       onPress={() =>
         navigation.navigate('AppointmentDetail', {appointmentId: id})

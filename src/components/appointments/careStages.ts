@@ -16,6 +16,10 @@ export type CareStage = (typeof CARE_STAGES)[number];
 export const getStageIndex = (status: AppointmentStatus): number =>
   CARE_STAGES.findIndex(stage => stage === status);
 
+/** An active appointment occupies its time. A cancellation or a no-show frees it. */
+export const isActiveStatus = (status: AppointmentStatus): boolean =>
+  getStageIndex(status) !== -1;
+
 export const isRevert = (
   appointment: AppointmentRead,
   status: AppointmentStatus,

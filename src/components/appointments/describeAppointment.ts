@@ -3,6 +3,10 @@ import type {Formatter} from '../../i18n/formatter';
 import {getShortName} from '../../utils/names';
 import {joinDetails} from '../../utils/text';
 
+/** A no-break space keeps a title on the same line as its name. */
+export const formatProfessionalName = (name: string): string =>
+  getShortName(name).replace(' ', '\u00a0');
+
 /** For example, "09:45 · Extraction · Dr. Rafael". */
 export const describeAppointment = (
   {start, service, professionalName}: AppointmentRead,
@@ -11,6 +15,5 @@ export const describeAppointment = (
   joinDetails(
     formatTime(start),
     service,
-    // Keeps a title on the same line as its name.
-    getShortName(professionalName).replace(' ', '\u00a0'),
+    formatProfessionalName(professionalName),
   );

@@ -112,6 +112,11 @@ export const agenda = {
       pt: 'Consulta agendada para {{date}}',
       es: 'Cita reservada para el {{date}}',
     },
+    busy: {
+      en: 'Booked {{start}}–{{end}}',
+      pt: 'Consulta das {{start}} às {{end}}',
+      es: 'Cita de {{start}} a {{end}}',
+    },
     walkInHint: {
       en: 'The visit starts now, with the patient already checked in.',
       pt: 'A consulta começa agora, com o check-in já feito.',

@@ -123,7 +123,7 @@ export const reports = {
       },
     },
     averageWait: {
-      label: {en: 'Average wait', pt: 'Espera média', es: 'Espera promedio'},
+      label: {en: 'Average wait', pt: 'Espera média', es: 'Espera media'},
       definition: {
         en: 'The time from check-in until the patient enters the room.',
         pt: 'O tempo entre o check-in e a entrada do paciente no consultório.',

@@ -5,7 +5,7 @@ export const today = {
     averageWait: {
       en: 'Average wait',
       pt: 'Espera média',
-      es: 'Espera promedio',
+      es: 'Espera media',
     },
   },
   myDay: {en: 'My day', pt: 'Meu dia', es: 'Mi día'},

@@ -9,20 +9,28 @@ import Row from '../../../components/layout/Row';
 import ActionSheet from '../../../components/sheets/ActionSheet';
 import WriteButton from '../../../components/WriteButton';
 import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {useToday} from '../../../hooks/useNow';
 import {useSchedulingActions} from './useSchedulingActions';
 
 /** The appointment's main action, and a menu of its other allowed stages. */
 const DetailsFooter: FC<{appointment: AppointmentRead}> = ({appointment}) => {
   const {t} = useTranslation();
+  const {getClinicDate} = useFormatter();
+  const today = useToday();
   const menu = useDisclosure();
   const stageChange = useStageChange();
   const {moveAction, rebookAction} = useSchedulingActions(appointment);
   const forwardActions = stageChange.listForwardActions(appointment);
+  const {status, start, canReschedule} = appointment;
+  const hasArrived = status === 'checked_in' || status === 'in_room';
   // Only a manager can undo a check-in, so on another date it is only in the menu.
-  const isOnAnotherDate = appointment.canReschedule && !appointment.canCheckIn;
-  const mainAction = isOnAnotherDate
-    ? moveAction
-    : (forwardActions[0] ?? rebookAction);
+  const nextStageAction =
+    hasArrived || getClinicDate(start) === today
+      ? forwardActions[0]
+      : undefined;
+  const mainAction =
+    nextStageAction ?? (canReschedule ? moveAction : rebookAction);
   const otherActions = [
     ...forwardActions.filter(action => action !== mainAction),
     ...stageChange.listRevertActions(appointment),

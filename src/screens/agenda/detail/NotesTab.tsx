@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRead} from '../../../api/generated/api.schemas';
 import {getPatientReference} from '../../../components/appointments/routeParams';
+import {DOCUMENT_ICONS} from '../../../components/documents/documentIcons';
 import Input from '../../../components/form/Input';
 import Card from '../../../components/layout/Card';
 import ScrollContent from '../../../components/layout/ScrollContent';
@@ -14,11 +15,7 @@ import {MAX_NOTES_LENGTH} from '../textLimits';
 import NotesConflictCard from './NotesConflictCard';
 import type {NotesEditor} from './useNotesEditor';
 
-const CLINICAL_NOTES = [
-  {type: 'evaluation', icon: 'file-document-edit-outline'},
-  {type: 'procedure', icon: 'clipboard-pulse-outline'},
-  {type: 'prescription', icon: 'pill'},
-] as const;
+const NOTE_TYPES = ['evaluation', 'procedure', 'prescription'] as const;
 
 interface Props {
   appointment: AppointmentRead;
@@ -30,10 +27,10 @@ const NotesTab: FC<Props> = ({appointment, editor}) => {
   const navigation = useNavigation();
   const patient = getPatientReference(appointment);
   const canPrescribe = useMembership().professionalId !== null;
-  const shortcuts = CLINICAL_NOTES.filter(
-    ({type}) => canPrescribe || type !== 'prescription',
-  ).map(({type, icon}) => ({
-    icon,
+  const shortcuts = NOTE_TYPES.filter(
+    type => canPrescribe || type !== 'prescription',
+  ).map(type => ({
+    icon: DOCUMENT_ICONS[type],
     label: t(`agenda.clinicalNotes.${type}`),
     onPress: () => navigation.navigate('ClinicalNoteForm', {patient, type}),
   }));

@@ -7,11 +7,10 @@ import {useServiceIcon} from '../../../hooks/useServiceIcon';
 import DurationField from './DurationField';
 import {
   type AppointmentValues,
-  buildProfessionalOption,
   findOffering,
-  listBookableProfessionals,
   listOfferedServices,
 } from './formValues';
+import {useProfessionalOptions} from './useProfessionalOptions';
 
 /** The professional, one of their services, and a duration that defaults to the service's. */
 const OfferingFields: FC<{catalog: Catalog}> = ({catalog}) => {
@@ -19,6 +18,7 @@ const OfferingFields: FC<{catalog: Catalog}> = ({catalog}) => {
   const serviceIcon = useServiceIcon();
   const {control, getValues, setValue} = useFormContext<AppointmentValues>();
   const professionalId = useWatch({control, name: 'professionalId'});
+  const professionalOptions = useProfessionalOptions(catalog);
 
   const applyService = (): void => {
     const offering = findOffering(
@@ -46,9 +46,7 @@ const OfferingFields: FC<{catalog: Catalog}> = ({catalog}) => {
         name="professionalId"
         label={t('booking.professional')}
         icon="doctor"
-        options={listBookableProfessionals(catalog).map(
-          buildProfessionalOption,
-        )}
+        options={professionalOptions}
         rules={{onChange: replaceUnofferedService}}
       />
       <SelectField

@@ -4,6 +4,7 @@ import type {
   BlockRead,
   ProfessionalRead,
 } from '../../../api/generated/api.schemas';
+import {isActiveStatus} from '../../../components/appointments/careStages';
 import type {Catalog} from '../../../hooks/useCatalog';
 import type {Formatter} from '../../../i18n/formatter';
 import {getWeekday} from '../weeks';
@@ -79,7 +80,7 @@ const buildColumn = (
     .filter(isOnDate)
     .map(({appointment, start, end}) => ({
       appointment,
-      isActive: !['cancelled', 'no_show'].includes(appointment.status),
+      isActive: isActiveStatus(appointment.status),
       start: Math.min(start, DAY_MINUTES - minCardMinutes),
       end: Math.min(Math.max(end, start + minCardMinutes), DAY_MINUTES),
     }));
