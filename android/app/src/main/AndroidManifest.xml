@@ -51,5 +51,11 @@
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
         </activity>
+
+        <!-- Unused, and it declares the same authority as the image picker's provider. -->
+        <provider
+            android:name="com.ReactNativeBlobUtil.Utils.FileProvider"
+            android:authorities="${applicationId}.provider"
+            tools:node="remove" />
     </application>
 </manifest>
