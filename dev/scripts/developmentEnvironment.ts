@@ -2,8 +2,7 @@
 export const developmentEnvironment = {
   DATABASE_URL: 'postgresql:///prontia_dev',
   JWT_SECRET: 'development-only-secret-never-use-in-production',
-  // Like Metro, the API listens on every interface, so that a phone on the network reaches it.
-  API_HOST: '0.0.0.0',
+  API_HOST: '127.0.0.1',
   API_PORT: '8000',
   METRO_PORT: '8081',
   PREVIEW_PORT: '5173',
