@@ -38,6 +38,26 @@ it('evicts the oldest data when the cache is full', () => {
   expect(hashes).toEqual(['recent']);
 });
 
+it('stays within its limit with 10 MB of data', () => {
+  const queries = Array.from({length: 100}, (_, index) =>
+    buildQuery(`day ${index}`, index, {data: {notes: 'x'.repeat(100_000)}}),
+  );
+
+  expect(serializeQueries(...queries).length).toBeLessThan(600_000);
+});
+
+it('stores the first 10 pages of a list that is too long to fit', () => {
+  const pages = Array(100).fill('x'.repeat(10_000));
+  const data = {pages, pageParams: [...pages.keys()]};
+
+  const text = serializeQueries(buildQuery('list', 0, {data}));
+
+  expect(deserializeCache(text).clientState.queries[0].state.data).toEqual({
+    pages: pages.slice(0, 10),
+    pageParams: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9],
+  });
+});
+
 it("does not store a failed request's token", () => {
   const error = {config: {headers: {Authorization: 'Bearer token'}}};
 
