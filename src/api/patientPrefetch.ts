@@ -6,6 +6,7 @@ import {
   getListProfessionalsQueryOptions,
   getListServicesQueryOptions,
 } from './generated/clinics';
+import {getGetPatientHomeQueryOptions} from './generated/home';
 import {getListNotificationsInfiniteQueryOptions} from './generated/notifications';
 import {
   getGetAppointmentQueryKey,
@@ -13,6 +14,7 @@ import {
 } from './generated/scheduling';
 import {prefetchPatientPlans} from './planQueries';
 import {PAGED_QUERY} from './queryClient';
+import {getRequestScope} from './sendRequest';
 import {prefetchPatientTitles} from './titleQueries';
 
 const prefetchAppointments = async (
@@ -32,10 +34,16 @@ const prefetchAppointments = async (
 };
 
 /** Loads the lists that a patient can read offline. A list that fails is left to its screen. */
-export const prefetchPatientLists = (
+export const prefetchPatientLists = async (
   queryClient: QueryClient,
-): Promise<unknown> =>
-  Promise.allSettled([
+): Promise<void> => {
+  const scope = getRequestScope();
+  // Joins Home's own request, with which the lists would otherwise compete.
+  await queryClient.prefetchQuery(getGetPatientHomeQueryOptions());
+  if (scope !== getRequestScope()) {
+    return;
+  }
+  await Promise.allSettled([
     ...Object.values(AppointmentPeriod).map(period =>
       prefetchAppointments(queryClient, period),
     ),
@@ -49,3 +57,4 @@ export const prefetchPatientLists = (
       getListNotificationsInfiniteQueryOptions(undefined, {query: PAGED_QUERY}),
     ),
   ]);
+};
