@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import uuid from 'react-native-uuid';
 import {getErrorResponse} from '../api/errors';
 import type {ErrorCode, ErrorResponse} from '../api/generated/api.schemas';
+import {invalidateAllQueries} from '../api/invalidation';
 import {getRequestScope} from '../api/sendRequest';
 import {showToast} from '../utils/toast';
 import {useErrorMessage} from './useErrorMessage';
@@ -110,7 +111,7 @@ export const useWrite = <Result, Variables, Values extends FieldValues>(
     setIsPending(true);
     const isSuccess = await sendMutation(variables);
     // A write can change any list, and a rejection usually means that the data is stale.
-    await queryClient.invalidateQueries();
+    await invalidateAllQueries(queryClient);
     isSubmitting.current = false;
     setIsPending(false);
     return isSuccess;
