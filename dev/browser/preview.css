@@ -63,6 +63,8 @@ textarea {
 }
 .panel fieldset {
   display: grid;
+  grid-template-columns: 100%;
+  min-width: 0;
   gap: 8px;
   margin: 0 0 12px;
   padding: 12px 16px;
@@ -89,6 +91,7 @@ textarea {
 .panel :is(button, select, input:not([type='checkbox'])) {
   box-sizing: border-box;
   width: 140px;
+  min-width: 0;
   padding: 4px 8px;
   border: 1px solid #7c8f95;
   border-radius: 8px;
