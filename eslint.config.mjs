@@ -75,6 +75,15 @@ const HERMES_UNSUPPORTED_PROPERTIES = [
   {property: 'toSorted'},
 ].map(entry => ({...entry, message: 'Hermes does not support it.'}));
 
+// These work in the browser preview, and React Native ignores them on these components.
+const IGNORED_ARIA_PROPS = [
+  ['Switch', 'aria-label', 'accessibilityLabel'],
+  ['AppText', 'aria-live', 'accessibilityLiveRegion'],
+].map(([component, prop, replacement]) => ({
+  selector: `JSXOpeningElement[name.name='${component}'] > JSXAttribute[name.name='${prop}']`,
+  message: `Use ${replacement}: ${prop} has no effect on a phone's ${component}.`,
+}));
+
 export default defineConfig(
   globalIgnores([
     'android',
@@ -125,6 +134,7 @@ export default defineConfig(
       ...restrictImports(NATIVE_IMPORTS, RECOIL_IMPORTS, BARREL_IMPORTS),
       'no-console': 'error',
       'no-restricted-properties': ['error', ...HERMES_UNSUPPORTED_PROPERTIES],
+      'no-restricted-syntax': ['error', ...IGNORED_ARIA_PROPS],
       'import-x/no-restricted-paths': [
         'error',
         {zones: [...layerZones, ...featureZones]},

@@ -14,7 +14,7 @@ const FieldMessage: FC<Props> = ({error, hint}) => {
   }
   return (
     <AppText
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="caption"
       color="secondaryText"
       tone={error ? 'error' : undefined}

@@ -36,7 +36,10 @@ const QuadrantPanel: FC<Props> = ({
 
   return (
     <Column gap="sm" style={styles.panel}>
-      <AppText aria-live="polite" variant="captionStrong" tone="primary">
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="captionStrong"
+        tone="primary">
         {getQuadrantName(quadrant)}
       </AppText>
       <Row wraps>

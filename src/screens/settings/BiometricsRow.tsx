@@ -22,7 +22,7 @@ const BiometricsRow: FC = () => {
       subtitle={isSwitchable && !isOnline ? t('common.needsConnection') : hint}
       trailing={
         <Switch
-          aria-label={t('unlock.setting')}
+          accessibilityLabel={t('unlock.setting')}
           value={isEnabled}
           disabled={!isSwitchable || !isOnline || isPending}
           onValueChange={isEnabled ? disableUnlock : enableUnlock}

@@ -53,7 +53,7 @@ const SignatureForm: FC<Props> = ({document, header, onSigned}) => {
             trailing={
               !isStaff && (
                 <Switch
-                  aria-label={locationTitle}
+                  accessibilityLabel={locationTitle}
                   value={sharesLocation}
                   onValueChange={setSharesLocation}
                 />
