@@ -46,14 +46,14 @@ async def get_slot_offer(session: Session, scope: MemberScope, offer_id: UUID) -
 
 @router.post("/offers/{offer_id}/accept")
 async def accept_slot_offer(
-    session: Session, scope: MemberScope, offer_id: UUID
+    session: Session, scope: PatientScope, offer_id: UUID
 ) -> AppointmentRead:
     appointment_id = await offers.accept_offer(session, scope, offer_id)
     return await get_appointment(session, scope, appointment_id)
 
 
 @router.post("/offers/{offer_id}/decline", status_code=status.HTTP_204_NO_CONTENT)
-async def decline_slot_offer(session: Session, scope: MemberScope, offer_id: UUID) -> None:
+async def decline_slot_offer(session: Session, scope: PatientScope, offer_id: UUID) -> None:
     await offers.decline_offer(session, scope, offer_id)
 
 
