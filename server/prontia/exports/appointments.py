@@ -28,7 +28,7 @@ _COLUMNS = [
     STATUS_COLUMN,
     SheetColumn(Message(en="Notes", pt="Observações", es="Notas"), TEXT_WIDTH),
 ]
-_STATUS_NAMES = {
+APPOINTMENT_STATUS_NAMES = {
     AppointmentStatus.SCHEDULED: Message(en="Scheduled", pt="Agendada", es="Programada"),
     AppointmentStatus.CHECKED_IN: Message(en="Checked in", pt="Na recepção", es="En espera"),
     AppointmentStatus.IN_ROOM: Message(en="In room", pt="Em atendimento", es="En consulta"),
@@ -64,5 +64,8 @@ async def load_appointment_sheet(
     return Sheet(
         _SHEET_NAME,
         _COLUMNS,
-        ([*values, _STATUS_NAMES[status], notes or None] for *values, status, notes in rows),
+        (
+            [*values, APPOINTMENT_STATUS_NAMES[status], notes or None]
+            for *values, status, notes in rows
+        ),
     )

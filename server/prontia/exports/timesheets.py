@@ -39,7 +39,7 @@ _REJECTION_NAMES = {
 }
 _EMPLOYEE_COLUMN = SheetColumn(Message(en="Employee", pt="Colaborador", es="Empleado"), TEXT_WIDTH)
 
-_SHIFT_SHEET_NAME = Message(en="Timesheets", pt="Folha de ponto", es="Registro horario")
+_SHIFT_SHEET_NAME = Message(en="Timesheets", pt="Espelho de ponto", es="Registro de horas")
 _SHIFT_COLUMNS = [
     _EMPLOYEE_COLUMN,
     SheetColumn(Message(en="Date", pt="Data", es="Fecha")),

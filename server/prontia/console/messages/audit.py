@@ -1,3 +1,4 @@
+from prontia.exports.appointments import APPOINTMENT_STATUS_NAMES
 from prontia.i18n import Message
 
 DESCRIPTION = Message(
@@ -76,11 +77,7 @@ ACTIONS = {
 
 # Appointment statuses and document types.
 DETAIL_VALUES = {
-    "scheduled": Message(en="Scheduled", pt="Agendada", es="Programada"),
-    "checked_in": Message(en="Checked in", pt="Check-in feito", es="Llegada registrada"),
-    "in_room": Message(en="In room", pt="Em atendimento", es="En consulta"),
-    "finished": Message(en="Finished", pt="Finalizada", es="Finalizada"),
-    "no_show": Message(en="No-show", pt="Falta", es="Inasistencia"),
+    **{status.value: name for status, name in APPOINTMENT_STATUS_NAMES.items()},
     "procedure": Message(en="Procedure", pt="Procedimento", es="Procedimiento"),
     "prescription": Message(en="Prescription", pt="Receita", es="Receta"),
     "evaluation": Message(en="Evaluation", pt="Avaliação", es="Evaluación"),

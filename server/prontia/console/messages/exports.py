@@ -19,7 +19,7 @@ TITLES_HINT = Message(
     pt="O que venceu e o que foi recebido.",
     es="Lo que venció y lo que se recibió.",
 )
-TIMESHEETS = Message(en="Timesheets", pt="Folhas de ponto", es="Registros de jornada")
+TIMESHEETS = Message(en="Timesheets", pt="Espelhos de ponto", es="Registros de horas")
 TIMESHEETS_HINT = Message(
     en="The staff's time clock entries and hours.",
     pt="As marcações e as horas da equipe.",

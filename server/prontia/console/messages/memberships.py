@@ -29,7 +29,7 @@ ENDS_AT_ADULTHOOD = Message(
 )
 ENDS_AT_ADULTHOOD_HINT = Message(
     en="For access given because the patient is a minor.",
-    pt="Para acesso dado por o paciente ser menor de idade.",
+    pt="Para o responsável por um paciente menor de idade.",
     es="Para un acceso concedido porque el paciente es menor.",
 )
 UNTIL_ADULTHOOD = Message(en="Until 18", pt="Até os 18 anos", es="Hasta los 18 años")

@@ -113,6 +113,10 @@ small.error {
   min-height: 44px;
   cursor: pointer;
 
+  &:has(+ small) {
+    padding-block: 10px;
+  }
+
   + small {
     margin: -8px 0 0 32px;
   }
