@@ -1,13 +1,14 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from prontia.accounts.models import Relationship
 from prontia.accounts.passwords import validate_password
 from prontia.clinics.schemas import ClinicRead
 from prontia.errors import InvalidInputError
 from prontia.i18n import Locale
+from prontia.patients.schemas import PatientEmail
 from prontia.schemas import ApiModel, ShortText
 from prontia.scope import Role
 
@@ -50,7 +51,7 @@ class PasswordResetRequest(CodeRequest):
 
 
 class EmailChangeRequest(ApiModel):
-    email: EmailStr
+    email: PatientEmail
     password: SecretText
 
 

@@ -87,6 +87,12 @@ def test_changing_address_requires_password(patient, mailbox):
     assert get_error(response) == (422, "incorrect_password")
 
 
+def test_malformed_address_has_its_own_error_code(patient):
+    response = patient.post("/me/email/code", {"email": "ana@", "password": patient.password})
+
+    assert get_error(response) == (422, "invalid_patient_email")
+
+
 def test_reset_without_mail_refers_to_clinic(patient):
     assert request_reset(patient).json() == {
         "code": "mail_disabled",
