@@ -78,7 +78,7 @@ _PAYMENTS: Any = (
         col(Payment.payment_method),
         col(User.display_name),
     )
-    .join_from(Title, Payment)
+    .join(Payment, col(Payment.title_id) == Title.id)
     .join(User, col(User.id) == Payment.received_by)
     .where(IS_PAYMENT_EFFECTIVE)
     .order_by(col(Payment.paid_at), col(Payment.created_at))

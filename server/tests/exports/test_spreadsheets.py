@@ -128,6 +128,15 @@ def test_unreversed_payments_are_selected_by_payment_date(run_export, manager, p
     assert row[5:] == (parse_cell_time("2027-02-02"), 200, 1.25, "Pix", "Helena Dias")
 
 
+def test_payment_is_listed_only_under_its_own_title(run_export, manager, patient):
+    create_title(manager, patient.patient_id, description="Limpeza")
+    pay_title(manager, create_title(manager, patient.patient_id), paidAt="2027-02-02")
+
+    rows = list_data_rows(run_export(export_titles, Locale.EN, FEBRUARY), index=1)
+
+    assert [row[2] for row in rows] == ["Coroa"]
+
+
 def test_shift_is_selected_by_its_start_date(run_export, database, staff):
     insert_clock_entry(database, staff, "in", "2027-01-31T22:00")
     insert_clock_entry(database, staff, "out", "2027-02-01T02:00")
