@@ -11,7 +11,7 @@ from pydantic import TypeAdapter
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.accounts import authentication, password_changes, provisioning
-from prontia.accounts.models import User
+from prontia.accounts.models import Relationship, User
 from prontia.accounts.schemas import Login, MembershipInput, UserInput
 from prontia.commands import CommandResult, exit_on_error, print_result, run_command
 from prontia.errors import InvalidInputError, NotFoundError
@@ -19,7 +19,8 @@ from prontia.migrations import apply_migrations
 from prontia.onboarding.schemas import ClinicDefinition
 from prontia.onboarding.service import onboard_clinic
 from prontia.patient_import import service as patient_import
-from prontia.scope import Role, create_system_actor
+from prontia.patients.age import is_minor_patient
+from prontia.scope import Actor, Role, create_system_actor
 
 app = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -27,6 +28,10 @@ InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 ClinicIdOption = Annotated[UUID, typer.Option()]
 LoginOption = Annotated[str, typer.Option()]
 RoleOption = Annotated[Role, typer.Option(case_sensitive=False)]
+RelationshipOption = Annotated[
+    Relationship | None,
+    typer.Option(case_sensitive=False, help="For a guardian: what the patient is to them."),
+]
 
 
 @app.command("migrate")
@@ -55,17 +60,25 @@ def create_account(
     role: RoleOption,
     patient_id: UUID | None = None,
     professional_id: UUID | None = None,
+    relationship: RelationshipOption = None,
     password_stdin: Annotated[bool, typer.Option("--password-stdin")] = False,
 ) -> None:
     """Create a login with one membership. Without --password-stdin, its password is temporary."""
     password = sys.stdin.readline().rstrip("\r\n") if password_stdin else None
 
     async def run_operation(session: AsyncSession) -> CommandResult:
+        actor = create_system_actor(clinic_id)
+        membership_input = MembershipInput(
+            role=role,
+            patient_id=patient_id,
+            professional_id=professional_id,
+            relationship=relationship,
+        )
         account = await provisioning.create_account(
             session,
-            create_system_actor(clinic_id),
+            actor,
             UserInput(login=login, name=name, password=password),
-            MembershipInput(role=role, patient_id=patient_id, professional_id=professional_id),
+            await _apply_age_limit(session, actor, membership_input),
         )
         result: CommandResult = {
             "userId": account.user.id,
@@ -86,15 +99,23 @@ def add_membership(
     role: RoleOption,
     patient_id: UUID | None = None,
     professional_id: UUID | None = None,
+    relationship: RelationshipOption = None,
 ) -> None:
     """Give an existing login another membership."""
 
     async def run_operation(session: AsyncSession) -> CommandResult:
+        actor = create_system_actor(clinic_id)
+        membership_input = MembershipInput(
+            role=role,
+            patient_id=patient_id,
+            professional_id=professional_id,
+            relationship=relationship,
+        )
         membership = await provisioning.add_membership(
             session,
-            create_system_actor(clinic_id),
+            actor,
             await _get_user(session, login),
-            MembershipInput(role=role, patient_id=patient_id, professional_id=professional_id),
+            await _apply_age_limit(session, actor, membership_input),
         )
         return {"membershipId": membership.id, "patientId": membership.patient_id}
 
@@ -128,6 +149,16 @@ def import_patients(
         return (await patient_import.import_patients(*arguments)).model_dump()
 
     run_command(run_operation)
+
+
+async def _apply_age_limit(
+    session: AsyncSession, actor: Actor, membership_input: MembershipInput
+) -> MembershipInput:
+    """A guardian's access to a minor ends at adulthood, as it does by default in the console."""
+    if membership_input.relationship is None or membership_input.patient_id is None:
+        return membership_input
+    is_minor = await is_minor_patient(session, actor, membership_input.patient_id)
+    return membership_input.model_copy(update={"ends_at_adulthood": is_minor})
 
 
 def _read_json(file: Path) -> object:

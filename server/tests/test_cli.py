@@ -4,11 +4,12 @@ from uuid import uuid4
 
 import pytest
 
-from prontia.accounts.models import User
+from prontia.accounts.models import Membership, User
 from prontia.clinics.models import Clinic
 from prontia.patients.models import Patient
 from tests.support.clinic import build_clinic_definition
 from tests.support.commands import invoke_command, run_command
+from tests.support.patients import create_patient
 
 pytestmark = pytest.mark.usefixtures("database_url")
 
@@ -106,6 +107,35 @@ def test_add_membership_rejects_duplicate(clinic, patient):
     result = invoke_command("add-membership", *options)
 
     assert result.output == "Error: The user already has this membership\n"
+
+
+@pytest.mark.parametrize(("birth_date", "ends_at_adulthood"), [("2020-05-07", True), (None, False)])
+def test_create_account_makes_a_guardian(
+    database, clinic, staff, login, birth_date, ends_at_adulthood
+):
+    dependant = create_patient(staff, birthDate=birth_date)
+    options = ["--patient-id", dependant["id"], "--relationship", "child"]
+
+    run_command(*build_account_arguments(clinic.id, login), *options)
+
+    [membership] = database.list_rows(Membership, patient_id=dependant["id"])
+    assert (membership.relationship, membership.ends_at_adulthood) == ("child", ends_at_adulthood)
+
+
+def test_add_membership_makes_a_guardian(database, clinic, staff):
+    dependant = create_patient(staff, birthDate="2020-05-07")
+    options = ["--clinic-id", clinic.id, "--login", staff.login, "--role", "patient"]
+
+    run_command("add-membership", *options, "--patient-id", dependant["id"], "--relationship=ward")
+
+    [membership] = database.list_rows(Membership, patient_id=dependant["id"])
+    assert (membership.relationship, membership.ends_at_adulthood) == ("ward", True)
+
+
+def test_relationship_requires_a_patient_id(clinic, login):
+    result = invoke_command(*build_account_arguments(clinic.id, login), "--relationship=child")
+
+    assert result.output == "Error: patientId: required with a relationship\n"
 
 
 def test_reset_password_replaces_password(patient):
