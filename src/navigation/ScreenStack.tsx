@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, FC} from 'react';
 import type {RouteName, ScreenMap} from '../types/navigation';
+import {bindActionsToSource} from './stackRouter';
 
 const Stack = createNativeStackNavigator();
 
@@ -13,6 +14,7 @@ interface Props {
 const ScreenStack: FC<Props> = ({screens, initialRouteName}) => (
   <Stack.Navigator
     initialRouteName={initialRouteName}
+    UNSTABLE_router={bindActionsToSource}
     screenOptions={{headerShown: false}}>
     {Object.entries(screens).map(([name, component]) => (
       // ScreenMap has already matched each component to its route's parameters.

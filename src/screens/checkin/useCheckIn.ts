@@ -48,7 +48,7 @@ export const useCheckIn = (
 
   return useWrite(useCheckInPatient(), {
     successMessage: addPatientName(t('checkin.success')),
-    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    onSuccess: () => navigation.goBack(),
     onRejection: Object.fromEntries(
       REJECTION_CODES.map(code => [
         code,
