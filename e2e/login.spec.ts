@@ -83,7 +83,8 @@ test('logging in after an expiry returns to the selected slot', async ({
   );
   await phone.getButton('at 14:00').click();
 
-  await phone.submitLogin(patient);
+  await phone.getField('Password').fill(patient.password);
+  await phone.getButton('Sign in').click();
 
   await expect(phone.getOption('14:00')).toBeChecked();
 });

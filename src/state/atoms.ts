@@ -8,8 +8,8 @@ import type {BiometricOptIns} from './localData';
 
 export type AuthState =
   | {status: 'restoring'}
-  /** `expiryCode` is set if the server ended the AuthSession. */
-  | {status: 'unauthenticated'; expiryCode?: ErrorCode}
+  /** `expiryCode` and the user's `login` are set if the server ended the AuthSession. */
+  | {status: 'unauthenticated'; expiryCode?: ErrorCode; login?: string}
   /** After a launch, until biometrics release the stored refresh token. */
   | {status: 'locked'; account: AccountRead}
   /** While `isRelocked`, the open screens stay mounted behind the login screen. */

@@ -69,7 +69,11 @@ export const useSessionLifecycle = (): void => {
         if (event.type === 'refreshed') {
           updateAccount(event.account);
         } else {
-          setAuthState({status: 'unauthenticated', expiryCode: event.code});
+          setAuthState(state => ({
+            status: 'unauthenticated',
+            expiryCode: event.code,
+            login: 'account' in state ? state.account.user.login : undefined,
+          }));
         }
       }),
     [setAuthState, updateAccount],

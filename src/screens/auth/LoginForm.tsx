@@ -28,9 +28,13 @@ const LoginForm: FC<{chosenLocale?: Locale}> = ({chosenLocale}) => {
   const authState = useAuthState();
   const lockedUser = useLockedUser();
   const {startSession} = useSessionActions();
+  const expiry = authState.status === 'unauthenticated' ? authState : null;
   const [rejection, setRejection] = useState<string>();
   const form = useForm({
-    defaultValues: {login: lockedUser?.login ?? '', password: ''},
+    defaultValues: {
+      login: lockedUser?.login ?? expiry?.login ?? '',
+      password: '',
+    },
   });
   const login = useWrite(useLogIn(), {
     form,
@@ -42,8 +46,6 @@ const LoginForm: FC<{chosenLocale?: Locale}> = ({chosenLocale}) => {
       throttled: message => setRejection(message),
     },
   });
-  const expiryCode =
-    authState.status === 'unauthenticated' ? authState.expiryCode : undefined;
 
   const submitForm = form.handleSubmit(credentials => {
     setRejection(undefined);
@@ -63,11 +65,11 @@ const LoginForm: FC<{chosenLocale?: Locale}> = ({chosenLocale}) => {
       {rejection ? (
         <Notice tone="error" icon="alert-circle-outline" title={rejection} />
       ) : null}
-      {expiryCode && !rejection && (
+      {expiry?.expiryCode && !rejection && (
         <Notice
           tone="warning"
           icon="lock-clock"
-          message={t(`errors.${expiryCode}`)}
+          message={t(`errors.${expiry.expiryCode}`)}
         />
       )}
       <TextField
