@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../context/ThemeContext';
 
@@ -10,7 +11,12 @@ const CROSS_PATH =
 const Logo: FC<{size: number}> = ({size}) => {
   const {colors} = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 56 56">
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 56 56"
+      style={styles.logo}>
       <Path
         d={LETTER_PATH + CROSS_PATH}
         fill={colors.onHeader}
@@ -19,5 +25,7 @@ const Logo: FC<{size: number}> = ({size}) => {
     </Svg>
   );
 };
+
+const styles = StyleSheet.create({logo: {flexShrink: 0}});
 
 export default Logo;

@@ -32,11 +32,12 @@ const ClinicPickerScreen: FC<ScreenProps<'ClinicPicker'>> = ({navigation}) => {
     <Screen header={<Header title={t('auth.clinicPicker.title')} />}>
       <ScrollContent refetch={refetch}>
         <Hero />
-        {memberships.map(({id, clinic, role, patientName, relationship}) => {
-          const isActive = id === activeMembership?.id;
-          return (
-            <RowGroup key={id}>
+        <RowGroup>
+          {memberships.map(({id, clinic, role, patientName, relationship}) => {
+            const isActive = id === activeMembership?.id;
+            return (
               <ListRow
+                key={id}
                 leading={
                   relationship && patientName ? (
                     <Avatar name={patientName} />
@@ -59,9 +60,9 @@ const ClinicPickerScreen: FC<ScreenProps<'ClinicPicker'>> = ({navigation}) => {
                   isActive ? navigation.goBack() : selectMembership(id)
                 }
               />
-            </RowGroup>
-          );
-        })}
+            );
+          })}
+        </RowGroup>
         {!activeMembership && (
           <>
             <AppText color="secondaryText" isCentered>

@@ -38,15 +38,19 @@ const SelectionCard: FC<Props> = ({selection, onChange}) => {
           leading={<Avatar name={professional.name} />}
           overline={t('booking.professional')}
           title={professional.name}
-          trailing={chevron}
-          onPress={professionalSheet.open}
+          {...(professionalOptions.length > 1 && {
+            trailing: chevron,
+            onPress: professionalSheet.open,
+          })}
         />
         <ListRow
           leading={<IconTile icon={serviceIcon} />}
           overline={t('booking.service')}
           title={joinDetails(service.name, formatDuration(service))}
-          trailing={chevron}
-          onPress={serviceSheet.open}
+          {...(serviceOptions.length > 1 && {
+            trailing: chevron,
+            onPress: serviceSheet.open,
+          })}
         />
       </RowGroup>
       <OptionSheet
