@@ -36,6 +36,10 @@ demoTest('clinic picker and settings', async ({phone}) => {
   await phone.getButton('Language').click();
   await captureScene(phone, 'settings-language');
   await phone.getButton('Close').click();
+  await phone.getButton('Change password').click();
+  await phone.getButton('Save password').click();
+  await captureScene(phone, 'change-password-invalid');
+  await phone.getButton('Back').click();
   await phone.getButton('Sign out').click();
   await captureScene(phone, 'settings-logout');
 });

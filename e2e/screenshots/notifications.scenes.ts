@@ -14,9 +14,7 @@ demoTest("a patient's inbox", async ({phone}) => {
     getDemoCredentials('ana.ribeiro'),
     /Clínica Aurora.*Ana Ribeiro/,
   );
-  await expect(phone.getButton('unread')).toBeVisible();
-  await captureScene(phone, 'notifications-bell');
-  await phone.getButton('Notifications').click();
+  await phone.getButton('unread').click();
   await captureScene(phone, 'notifications');
   await phone.setAirplaneMode(true);
   await captureScene(phone, 'notifications-offline');

@@ -1,14 +1,6 @@
 import {expect, test} from '../support/fixtures';
 import {captureScene, demoTest, getDemoCredentials} from './capture';
 
-demoTest('family', async ({phone}) => {
-  await phone.logIn(getDemoCredentials('elisa.prado'), 'Elisa Prado');
-  await phone.getButton('Family').click();
-  await captureScene(phone, 'family');
-  await phone.getButton('Theo Prado').click();
-  await captureScene(phone, 'home-dependant');
-});
-
 demoTest('waiting list and offer', async ({phone}) => {
   await phone.logIn(getDemoCredentials('elisa.prado'), 'Theo Prado');
   await phone.getButton('A time has opened up').first().click();
@@ -28,6 +20,21 @@ demoTest('waiting list and offer', async ({phone}) => {
   await captureScene(phone, 'waitlist');
   await phone.getButton('Leave the list').click();
   await captureScene(phone, 'waitlist-leave');
+});
+
+test('waiting without an appointment', async ({patient, phone}) => {
+  await phone.logIn(patient);
+  await phone.getTab('Visits').click();
+  await phone.getButton('Book appointment').click();
+  await phone.getButton('No time that suits you?').click();
+  await captureScene(phone, 'waitlist-join');
+  await phone.getButton('Join the waiting list').click();
+  await expect(phone.getButton("You're on the waiting list")).toBeVisible();
+  await phone.getButton('Back').click();
+  await expect(phone.toast).toBeHidden();
+  await captureScene(phone, 'my-appointments-waitlist');
+  await phone.getButton('Any day · Any time').click();
+  await expect(phone.getButton('Leave the list')).toBeVisible();
 });
 
 demoTest('recalls', async ({phone}) => {
