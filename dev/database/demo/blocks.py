@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.database.demo.context import DemoClinic
 from prontia.clock import get_instant
-from prontia.scheduling.models import ScheduleBlock
+from prontia.scheduling.models import Appointment, ScheduleBlock
 
 BLOCK_DAY_OFFSETS = range(-7, 15)
 BLOCK_DURATION = timedelta(hours=1)
@@ -16,9 +16,11 @@ LUNCH_HOURS = range(11, 15)
 
 
 async def load_blocks(session: AsyncSession, demo: DemoClinic) -> None:
+    period_start = demo.now + timedelta(days=BLOCK_DAY_OFFSETS.start - 1)
+    appointments = [item for item in demo.appointments if item.end > period_start]
     for day_offset in BLOCK_DAY_OFFSETS:
         blocks = _generate_blocks(demo, demo.today + timedelta(days=day_offset))
-        session.add_all(block for block in blocks if not _overlaps_appointment(demo, block))
+        session.add_all(block for block in blocks if not _has_overlap(block, appointments))
 
 
 def _generate_blocks(demo: DemoClinic, local_date: date) -> Iterator[ScheduleBlock]:
@@ -44,10 +46,10 @@ def _generate_blocks(demo: DemoClinic, local_date: date) -> Iterator[ScheduleBlo
             yield build_block(professional.id, min(end_times), reason)
 
 
-def _overlaps_appointment(demo: DemoClinic, block: ScheduleBlock) -> bool:
+def _has_overlap(block: ScheduleBlock, appointments: list[Appointment]) -> bool:
     return any(
         block.start < appointment.end
         and appointment.start < block.end
         and block.professional_id in (None, appointment.professional_id)
-        for appointment in demo.appointments
+        for appointment in appointments
     )
