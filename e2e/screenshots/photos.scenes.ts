@@ -64,19 +64,8 @@ test('adding a photo', async ({clinic, clinician, patient, phone}) => {
   await phone.getButton('Upload photo').click();
   await expect(phone.getButton('Try again')).toBeEnabled();
   await captureScene(phone, 'photos-add-error');
-  await phone.page.unrouteAll();
-  const session = await phone.page.context().newCDPSession(phone.page);
-  const limitUploadRate = (bytesPerSecond: number) =>
-    session.send('Network.emulateNetworkConditions', {
-      offline: false,
-      latency: 0,
-      downloadThroughput: -1,
-      uploadThroughput: bytesPerSecond,
-    });
-  await limitUploadRate(5000);
+  await stallRequests(phone, /api\/attachments$/);
   await phone.getButton('Try again').click();
-  await expect(phone.getText(/^Uploading… \d\d%/)).toBeVisible();
-  await limitUploadRate(1);
   await expect(phone.toast).toBeHidden();
   await captureScene(phone, 'photos-add-uploading');
 });
