@@ -11,7 +11,8 @@ from sqlmodel.sql.expression import Select
 
 from prontia.anamnesis.models import AnamnesisResponse, AnamnesisStatus
 from prontia.billing.models import Title, TitleStatus
-from prontia.documents.models import Document, DocumentStatus
+from prontia.documents.access import IS_AWAITING_SIGNATURE
+from prontia.documents.models import Document
 from prontia.home.schemas import (
     PendingAnamnesis,
     PendingDocument,
@@ -28,11 +29,7 @@ _DOCUMENTS: Select[Any] = (
     Select(
         col(Document.patient_id), col(Document.id), col(Document.title), col(Document.released_at)
     )
-    .where(
-        Document.patient_id == bind_any_id("patient_ids"),
-        Document.status == DocumentStatus.PENDING_SIGNATURE,
-        col(Document.withdrawn_at).is_(None),
-    )
+    .where(Document.patient_id == bind_any_id("patient_ids"), IS_AWAITING_SIGNATURE)
     .order_by(col(Document.released_at))
 )
 _ANAMNESES = (
@@ -98,6 +95,6 @@ def _build_pending_anamnesis(response: AnamnesisResponse) -> PendingAnamnesis:
     return PendingAnamnesis(
         id=response.id,
         title=response.name,
-        answered_count=len(response.answers),
+        answered_count=sum(question["id"] in response.answers for question in response.questions),
         question_count=len(response.questions),
     )

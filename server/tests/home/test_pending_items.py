@@ -41,6 +41,13 @@ def test_only_an_unsubmitted_anamnesis_is_pending(clinic, staff, patient):
     assert list_pending_values(patient, "anamneses", "title") == ["Cirurgia"]
 
 
+def test_details_of_a_yes_are_not_a_further_answer(clinic, staff, patient):
+    path = request_anamnesis(staff, patient, store_template(clinic))
+    patient.put(path, {"answers": {"allergy": True, "allergy_details": "Látex"}})
+
+    assert list_pending_values(patient, "anamneses", "answeredCount") == [1]
+
+
 def test_only_a_proposed_plan_is_pending(clinic, staff, patient):
     appointment = book_appointment(patient, clinic)
     create_plan(staff, appointment)
