@@ -1,7 +1,8 @@
 """Periodic jobs. Every worker runs all of them, so each must be idempotent."""
 
+from asyncio import CancelledError
 from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -59,6 +60,8 @@ def run_scheduler(session_factory: SessionFactory) -> Iterator[None]:
 
 
 async def _run_job(session_factory: SessionFactory, job: Job) -> None:
-    async with session_factory() as session:
-        await job(session)
-        await session.commit()
+    # Shutdown cancels a running job, which is not a failure: the next run repeats its work.
+    with suppress(CancelledError):
+        async with session_factory() as session:
+            await job(session)
+            await session.commit()

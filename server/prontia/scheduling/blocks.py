@@ -49,8 +49,7 @@ async def create_block(
     request_hash = hash_request(scope, request)
     block = await find_repeated_row(session, ScheduleBlock, request, request_hash)
     if block is None:
-        if request.professional_id is not None:
-            await lock_row(session, scope, Professional, request.professional_id)
+        await _lock_professionals(session, scope, request.professional_id)
         block = ScheduleBlock(
             id=request.id or uuid4(),
             request_hash=request_hash,
@@ -77,6 +76,17 @@ def _record_block_event(
 ) -> None:
     details = {"start": block.start.isoformat()}
     record_event(session, scope, action, AuditEntity.SCHEDULE_BLOCK, block.id, details=details)
+
+
+async def _lock_professionals(
+    session: AsyncSession, scope: ClinicScope, professional_id: UUID | None
+) -> None:
+    """Wait for bookings in progress, so that each is either rejected or listed as affected."""
+    if professional_id is not None:
+        await lock_row(session, scope, Professional, professional_id)
+    else:
+        statement = select_in_scope(scope, Professional).order_by(col(Professional.id))
+        await session.exec(statement.with_for_update(key_share=True))
 
 
 async def _list_affected_appointments(
