@@ -83,7 +83,7 @@ test('a listed form opens offline, and its answers survive a restart', async ({
 }) => {
   const responseId = await requestAnamnesis(staff, patient);
   await phone.logIn(patient);
-  await phone.openScreen('MyAnamneses');
+  await phone.getButton('The answers you gave the clinic').click();
   await phone.waitUntilStored('Do your gums bleed?');
   await phone.setAirplaneMode(true);
   await phone.getButton('Health questionnaire').click();

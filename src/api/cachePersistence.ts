@@ -85,7 +85,7 @@ export const deserializeCache = (text: string): PersistedClient => {
   return {...client, clientState: {mutations: [], queries}};
 };
 
-export interface CachePersistence {
+interface CachePersistence {
   options: Omit<PersistQueryClientOptions, 'queryClient'>;
   /** Writes are throttled, so one could otherwise land after the cache was erased. */
   setWritable(isWritable: boolean): void;

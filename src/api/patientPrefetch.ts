@@ -6,12 +6,16 @@ import {
   getListProfessionalsQueryOptions,
   getListServicesQueryOptions,
 } from './generated/clinics';
-import {getGetPatientHomeQueryOptions} from './generated/home';
+import {
+  getGetPatientHomeQueryOptions,
+  getListFamilyMembersQueryOptions,
+} from './generated/home';
 import {getListNotificationsInfiniteQueryOptions} from './generated/notifications';
 import {
   getGetAppointmentQueryKey,
   getListAppointmentsInfiniteQueryOptions,
 } from './generated/scheduling';
+import {getListWaitlistEntriesQueryOptions} from './generated/waitlist';
 import {prefetchPatientPlans} from './planQueries';
 import {PAGED_QUERY} from './queryClient';
 import {getRequestScope} from './sendRequest';
@@ -53,6 +57,8 @@ export const prefetchPatientLists = async (
     prefetchPatientTitles(queryClient),
     queryClient.prefetchQuery(getListProfessionalsQueryOptions()),
     queryClient.prefetchQuery(getListServicesQueryOptions()),
+    queryClient.prefetchQuery(getListFamilyMembersQueryOptions()),
+    queryClient.prefetchQuery(getListWaitlistEntriesQueryOptions()),
     queryClient.prefetchInfiniteQuery(
       getListNotificationsInfiniteQueryOptions(undefined, {query: PAGED_QUERY}),
     ),

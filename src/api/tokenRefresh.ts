@@ -9,7 +9,7 @@ import type {
 import {httpClient} from './httpClient';
 import {clearTokens, getTokens, saveTokens, type Tokens} from './tokenStore';
 
-export type AuthEvent =
+type AuthEvent =
   | {type: 'refreshed'; account: AccountRead}
   | {type: 'expired'; code: ErrorCode};
 

@@ -2,7 +2,7 @@
 export type BiometricResult =
   'verified' | 'cancelled' | 'failed' | 'unavailable';
 
-export interface BiometricPrompt {
+interface BiometricPrompt {
   title: string;
   cancelLabel: string;
 }

@@ -10,7 +10,7 @@ export interface DownloadRequest extends FileLocation {
 }
 
 /** `uri` is null unless `status` is 200. */
-export interface DownloadResult {
+interface DownloadResult {
   status: number;
   uri: string | null;
 }

@@ -1,7 +1,7 @@
 import type {ComponentType, PropsWithChildren, ReactNode, Ref} from 'react';
 import type {ScrollView, ScrollViewProps, ViewProps} from 'react-native';
 
-export interface KeyboardAwareScrollViewProps extends ScrollViewProps {
+interface KeyboardAwareScrollViewProps extends ScrollViewProps {
   ref: Ref<ScrollView>;
   /** The distance to keep between the focused input and the keyboard. */
   bottomOffset: number;

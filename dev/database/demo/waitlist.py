@@ -12,7 +12,7 @@ from prontia.waitlist.entries import join_waitlist
 from prontia.waitlist.recalls import set_recall
 from prontia.waitlist.schemas import WaitlistEntryCreate
 
-RECALL_COUNT = 14
+RECALL_MONTH_COUNTS = [1, 1, 1, 1, 2, 3, 3, 4, 6, 6, 6, 12]
 
 
 async def load_waitlist(session: AsyncSession, demo: DemoClinic) -> None:
@@ -26,8 +26,9 @@ async def _load_recalls(session: AsyncSession, demo: DemoClinic) -> None:
     finished = [
         item for item in latest_by_patient.values() if item.status is AppointmentStatus.FINISHED
     ]
-    for appointment in demo.random.sample(finished, RECALL_COUNT):
-        month_count = demo.random.choice([1, 1, 3, 6])
+    # The patients who have been away longest, so that the shorter recalls are already due.
+    finished.sort(key=lambda appointment: appointment.start)
+    for appointment, month_count in zip(finished, RECALL_MONTH_COUNTS, strict=False):
         await set_recall(session, demo.clinician_scope, appointment.id, month_count)
 
 

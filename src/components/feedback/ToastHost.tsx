@@ -41,7 +41,7 @@ const TOAST_CONFIG: ToastConfig = {
   info: props => <ToastCard {...props} toastType="info" />,
 };
 
-/** Toasts appear below the header, so that Back stays reachable. */
+/** Toasts appear below the header, and taps pass through them. */
 const ToastHost: FC = () => {
   const {top} = useSafeAreaInsets();
   return <Toast config={TOAST_CONFIG} topOffset={top + sizes.header} />;
@@ -51,6 +51,7 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     card: {
       alignSelf: 'stretch',
+      pointerEvents: 'none',
       marginHorizontal: spacing.lg,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,

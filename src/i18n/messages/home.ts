@@ -30,6 +30,11 @@ export const home = {
   treatment: {en: 'My treatment', pt: 'Tratamento', es: 'Tratamiento'},
   family: {en: 'Family', pt: 'Família', es: 'Familia'},
   yourClinic: {en: 'Your clinic', pt: 'Sua clínica', es: 'Tu clínica'},
+  anamnesisHint: {
+    en: 'The answers you gave the clinic',
+    pt: 'As respostas que você deu à clínica',
+    es: 'Las respuestas que diste a la clínica',
+  },
   checkInHint: {
     en: 'Scan the QR code at reception',
     pt: 'Leia o QR code da recepção',

@@ -80,6 +80,12 @@ const HomeScreen: FC<ScreenProps<'Home'>> = ({navigation}) => {
               onPress={() => navigation.navigate('CheckIn', {})}
             />
           )}
+          <ListRow
+            leading={<IconTile icon="clipboard-text-outline" />}
+            title={t('anamnesis.title')}
+            subtitle={t('home.anamnesisHint')}
+            onPress={() => navigation.navigate('MyAnamneses')}
+          />
         </ClinicCard>
       </ScrollContent>
     </Screen>
