@@ -25,8 +25,6 @@ from prontia.console.pages import (
     professionals,
     services,
 )
-from prontia.console.security_headers import SecurityHeadersMiddleware
-from prontia.console.urls import CONSOLE_PATH
 
 CLINIC_ROUTERS = [
     access.router,
@@ -64,7 +62,3 @@ def create_console() -> FastAPI:
     console.mount("/static", StaticFiles(packages=[("prontia.console", "static")]))
     register_error_pages(console)
     return console
-
-
-def mount_console(app: FastAPI) -> None:
-    app.mount(CONSOLE_PATH, SecurityHeadersMiddleware(create_console()))
