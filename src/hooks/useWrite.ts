@@ -33,7 +33,7 @@ interface WriteOptions<Result, Variables, Values extends FieldValues> {
 export interface Write<Variables> {
   /** Resolves to whether the write succeeded, and never rejects. */
   submit(variables: Variables): Promise<boolean>;
-  /** True from `submit` until the screen's data has been refetched. */
+  /** True from `submit` until it fails, or the screen's data has been refetched. */
   isPending: boolean;
   /** The `id` for a create request. It stays the same until the server has stored it. */
   requestId: string;
@@ -111,7 +111,11 @@ export const useWrite = <Result, Variables, Values extends FieldValues>(
     setIsPending(true);
     const isSuccess = await sendMutation(variables);
     // A write can change any list, and a rejection usually means that the data is stale.
-    await invalidateAllQueries(queryClient);
+    const refetch = invalidateAllQueries(queryClient);
+    // After a rejection, the user's corrected attempt must not be taken for a second tap.
+    if (isSuccess) {
+      await refetch;
+    }
     isSubmitting.current = false;
     setIsPending(false);
     return isSuccess;
