@@ -1,6 +1,7 @@
 import {NavigationContext} from '@react-navigation/native';
 import type {RefetchOptions} from '@tanstack/react-query';
 import {use, useEffect} from 'react';
+import {registerFocusRefetch} from '../api/invalidation';
 
 /** Refetches when the user returns to a screen that stayed mounted, as a tab does. */
 export const useRefetchOnFocus = (
@@ -11,6 +12,11 @@ export const useRefetchOnFocus = (
   useEffect(
     () =>
       navigation?.addListener('focus', () => refetch({cancelRefetch: false})),
+    [navigation, refetch],
+  );
+
+  useEffect(
+    () => navigation && registerFocusRefetch(refetch, navigation.isFocused),
     [navigation, refetch],
   );
 };
