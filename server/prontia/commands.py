@@ -1,6 +1,7 @@
 """What every command shares: one transaction, JSON output and one-line errors."""
 
 import asyncio
+import gc
 import json
 import sys
 from collections.abc import Awaitable, Callable, Iterator
@@ -40,8 +41,13 @@ def run_command(operation: Callable[[AsyncSession], Awaitable[CommandResult]]) -
         async with open_transaction() as session:
             return await operation(session)
 
-    with exit_on_error():
-        print_result(asyncio.run(run_in_transaction()))
+    # A large import creates no reference cycles, and each collection would traverse all its rows.
+    gc.disable()
+    try:
+        with exit_on_error():
+            print_result(asyncio.run(run_in_transaction()))
+    finally:
+        gc.enable()
 
 
 def print_result(result: CommandResult) -> None:

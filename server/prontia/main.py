@@ -11,6 +11,7 @@ from fastapi import FastAPI
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from prontia.body_limit import BodyLimitMiddleware
+from prontia.cache_control import NoStoreMiddleware
 from prontia.config import get_settings
 from prontia.console.security_headers import SecurityHeadersMiddleware
 from prontia.console.urls import CONSOLE_PATH
@@ -74,6 +75,7 @@ def create_app() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -34,3 +34,7 @@ def test_route_requires_token(client, method, path):
 @pytest.mark.parametrize(("method", "path"), sorted(PUBLIC_ROUTES))
 def test_public_route_requires_no_token(client, method, path):
     assert client.request(method, path).status_code in (200, 422)
+
+
+def test_response_is_not_cacheable(patient):
+    assert patient.get("/home").headers["Cache-Control"] == "no-store"

@@ -2,6 +2,7 @@ import {StackActions} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useMarkNotificationRead} from '../api/generated/notifications';
+import {invalidateAllQueries} from '../api/invalidation';
 import {
   useOpenableTarget,
   useSetNotificationTarget,
@@ -18,7 +19,7 @@ export const useNotificationNavigation = (): void => {
   const setTarget = useSetNotificationTarget();
   // A failure only leaves the notification unread, so it shows no error.
   const {mutate: markRead} = useMarkNotificationRead({
-    mutation: {onSuccess: () => queryClient.invalidateQueries()},
+    mutation: {onSuccess: () => invalidateAllQueries(queryClient)},
   });
 
   useEffect(() => {

@@ -68,4 +68,4 @@ async def get_attachment_thumbnail(
 
 def _build_image_response(content: bytes) -> Response:
     # An HTTP cache would outlive a sign-out, which erases the app's own copies.
-    return Response(content, media_type=MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return Response(content, media_type=MEDIA_TYPE)

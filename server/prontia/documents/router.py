@@ -102,5 +102,5 @@ async def get_signature_image(
     session: Session, scope: MemberScope, document_id: UUID, signature_id: UUID
 ) -> Response:
     image = await reading.get_signature_image(session, scope, document_id, signature_id)
-    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+    headers = {"X-Content-Type-Options": "nosniff"}
     return Response(image, media_type="image/png", headers=headers)

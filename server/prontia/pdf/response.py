@@ -14,6 +14,5 @@ class PdfResponse(Response):
     def __init__(self, content: bytes, title: str, status_code: int = status.HTTP_200_OK) -> None:
         headers = {
             "Content-Disposition": f"inline; filename*=UTF-8''{quote(title, safe='')}.pdf",
-            "Cache-Control": "no-store",
         }
         super().__init__(content, status_code, headers)

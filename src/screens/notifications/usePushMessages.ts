@@ -1,6 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent} from 'react';
 import type {NotificationRead} from '../../api/generated/api.schemas';
+import {invalidateAllQueries} from '../../api/invalidation';
 import {useDevice} from '../../context/DeviceContext';
 import {usePushGateway} from '../../context/PushGatewayContext';
 import {useLocale} from '../../hooks/useLocale';
@@ -21,7 +22,7 @@ export const usePushMessages = (): void => {
       notifications.showNotification(
         buildPushNotification(message, membership, locale),
       );
-      queryClient.invalidateQueries();
+      invalidateAllQueries(queryClient);
     }
   });
 

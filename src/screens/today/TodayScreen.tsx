@@ -1,6 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {invalidateAllQueries} from '../../api/invalidation';
 import ClinicTimeNotice from '../../components/feedback/ClinicTimeNotice';
 import ListSkeleton from '../../components/feedback/ListSkeleton';
 import QueryView from '../../components/feedback/QueryView';
@@ -41,7 +42,7 @@ const TodayScreen: FC<ScreenProps<'Today'>> = ({navigation}) => {
         <HomeHeader onOpenSettings={() => navigation.navigate('Settings')} />
       }
       dataUpdatedAt={query.dataUpdatedAt}>
-      <ScrollContent refetch={() => queryClient.invalidateQueries()}>
+      <ScrollContent refetch={() => invalidateAllQueries(queryClient)}>
         <Hero>
           <Greeting detail={clockSummary} />
         </Hero>
