@@ -54,6 +54,13 @@ def test_create_clinic_names_invalid_field(tmp_path, overrides, expected):
     assert expected in result.output
 
 
+def test_create_clinic_ignores_case_and_spaces_of_choice(database, tmp_path):
+    result = run_command("create-clinic", write_clinic_file(tmp_path, platform=" Medical "))
+
+    [clinic] = database.list_rows(Clinic, id=result["id"])
+    assert clinic.platform == "medical"
+
+
 def test_create_account_registers_patient(database, clinic, login):
     result = run_command(*build_account_arguments(clinic.id, login))
 

@@ -6,7 +6,14 @@ from typing import Annotated, Self
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator, model_validator
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+)
 
 from prontia.clinics.models import PixKeyType, Platform
 from prontia.clinics.pix_keys import normalize_pix_key
@@ -32,25 +39,31 @@ def _check_local_time(value: time) -> time:
     return value
 
 
+def _normalize_choice(value: object) -> object:
+    return value.strip().lower() if isinstance(value, str) else value
+
+
+_IGNORES_CASE = BeforeValidator(_normalize_choice)
+
 DurationMinutes = Annotated[int, Field(ge=1, le=MAX_DURATION_MINUTES)]
 LocalTime = Annotated[time, AfterValidator(_check_local_time)]
 
 
 class ClinicInput(ApiModel):
     name: ShortText
-    platform: Platform
+    platform: Annotated[Platform, _IGNORES_CASE]
     timezone: Annotated[ShortText, AfterValidator(_check_timezone)]
     lat: Latitude
     lng: Longitude
     phone: Phone | None = None
     address: ShortText | None = None
-    locale: Locale = Locale.PT
+    locale: Annotated[Locale, _IGNORES_CASE] = Locale.PT
     clock_radius_m: int = Field(default=150, ge=1, le=100_000)
     cancel_cutoff_h: int = Field(default=24, ge=0, le=24 * 365)
 
 
 class PixInput(ApiModel):
-    key_type: PixKeyType
+    key_type: Annotated[PixKeyType, _IGNORES_CASE]
     key: ShortText = Field(max_length=77)
     merchant_name: ShortText
     merchant_city: ShortText
