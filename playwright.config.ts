@@ -32,6 +32,8 @@ export default defineConfig({
     baseURL: process.env.PREVIEW_URL,
     viewport: {width: 390, height: 844},
     locale: 'en-US',
+    // Otherwise the preview server compresses the bundle and the fonts again for each test.
+    extraHTTPHeaders: {'Accept-Encoding': 'identity'},
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

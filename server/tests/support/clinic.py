@@ -3,9 +3,11 @@ from dataclasses import dataclass, replace
 from uuid import UUID
 
 from prontia.accounts import provisioning
-from prontia.accounts.models import User
+from prontia.accounts.models import AuthSession, User
 from prontia.accounts.schemas import MembershipInput, UserInput
+from prontia.accounts.tokens import TOKEN_LIFETIMES, TokenKind, encode_token
 from prontia.clinics.models import Professional, Service
+from prontia.clock import get_now
 from prontia.onboarding.schemas import ClinicDefinition
 from prontia.onboarding.service import onboard_clinic
 from prontia.scope import create_system_actor
@@ -74,16 +76,18 @@ class ClinicFixture:
             login=f"user.{secrets.token_hex(6)}", name=name, password=secrets.token_urlsafe()
         )
         membership_input = MembershipInput(role=role, **membership_values)
-        account = self.database.run_operation(
-            provisioning.create_account, self.actor, user_input, membership_input
+        account, auth_session = self.database.run_operation(
+            _create_authenticated_account, self.actor, user_input, membership_input
         )
         return Member(
             client=self.database.client,
             login=user_input.login,
             password=user_input.password,
             user_id=str(account.user.id),
+            access_token=encode_token(TokenKind.ACCESS, auth_session),
+            refresh_token=encode_token(TokenKind.REFRESH, auth_session),
             **_get_membership_ids(account.membership),
-        ).log_in()
+        )
 
     def add_membership(self, member, role, **membership_values):
         """Return a client for the same user, acting through the new membership."""
@@ -104,6 +108,15 @@ def create_clinic(database, **overrides):
         professional_ids=_list_ids(database.list_rows(Professional, clinic_id=clinic.id)),
         service_ids=_list_ids(database.list_rows(Service, clinic_id=clinic.id)),
     )
+
+
+async def _create_authenticated_account(session, actor, user_input, membership_input):
+    """Skip the login request, which would take much of each test's set-up time."""
+    account = await provisioning.create_account(session, actor, user_input, membership_input)
+    expires_at = get_now() + TOKEN_LIFETIMES[TokenKind.REFRESH]
+    auth_session = AuthSession(user_id=account.user.id, expires_at=expires_at)
+    session.add(auth_session)
+    return account, auth_session
 
 
 def _list_ids(rows):
