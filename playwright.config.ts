@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import which from 'which';
 
@@ -21,7 +22,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',
