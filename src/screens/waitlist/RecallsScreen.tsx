@@ -13,6 +13,7 @@ import Screen from '../../components/layout/Screen';
 import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Pill from '../../components/Pill';
+import StatusRow from '../../components/StatusRow';
 import TabStrip from '../../components/TabStrip';
 import {usePreferenceLabels} from '../../components/waitlist/usePreferenceLabels';
 import {useDayLabel} from '../../hooks/useDayLabel';
@@ -52,14 +53,14 @@ const RecallsScreen: FC<ScreenProps<'Recalls'>> = ({navigation}) => {
             t(isDue ? 'waitlist.recalls.due' : 'waitlist.recalls.later')
           }
           renderItem={recall => (
-            <ListRow
-              leading={<Avatar name={recall.patientName} />}
+            <StatusRow
+              icon="calendar-refresh-outline"
               title={recall.patientName}
               subtitle={joinDetails(
                 recall.service,
                 getShortName(recall.professionalName),
               )}
-              trailing={
+              status={
                 <Pill
                   tone={recall.isDue ? 'warning' : 'neutral'}
                   label={getDayLabel(recall.dueDate)}
