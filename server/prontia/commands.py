@@ -1,7 +1,6 @@
 """What every command shares: one transaction, JSON output and one-line errors."""
 
 import asyncio
-import gc
 import json
 import sys
 from collections.abc import Awaitable, Callable, Iterator
@@ -14,8 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from prontia.config import Settings
 from prontia.database import open_transaction
-from prontia.error_handlers import convert_validation_errors
-from prontia.errors import ApiError
+from prontia.errors import ApiError, convert_validation_errors
 
 CommandResult = dict[str, object]
 
@@ -41,13 +39,8 @@ def run_command(operation: Callable[[AsyncSession], Awaitable[CommandResult]]) -
         async with open_transaction() as session:
             return await operation(session)
 
-    # A large import creates no reference cycles, and each collection would traverse all its rows.
-    gc.disable()
-    try:
-        with exit_on_error():
-            print_result(asyncio.run(run_in_transaction()))
-    finally:
-        gc.enable()
+    with exit_on_error():
+        print_result(asyncio.run(run_in_transaction()))
 
 
 def print_result(result: CommandResult) -> None:

@@ -1,7 +1,5 @@
 """Conversion of exceptions to the API's error response."""
 
-from collections.abc import Sequence
-
 import asyncpg
 import structlog
 from fastapi import FastAPI, Request
@@ -18,6 +16,7 @@ from prontia.errors import (
     InvalidInputError,
     MethodNotAllowedError,
     NotFoundError,
+    convert_validation_errors,
 )
 from prontia.schemas import ApiModel
 
@@ -44,16 +43,6 @@ def register_error_handlers(app: FastAPI) -> None:
     error_classes = (HTTPException, RequestValidationError, exc.DBAPIError, Exception)
     for error_class in (*error_classes, *CONNECTION_ERRORS):
         app.add_exception_handler(error_class, _handle_error)
-
-
-def convert_validation_errors(errors: Sequence[ErrorDetails]) -> ApiError:
-    """Return the first of Pydantic's `errors`, with `field` set to its dotted location."""
-    first_error = errors[0]
-    field = ".".join(str(part) for part in first_error["loc"]) or "body"
-    cause = first_error.get("ctx", {}).get("error")
-    if not isinstance(cause, ApiError):
-        return InvalidInputError(field, reason=first_error["msg"])
-    return type(cause)(cause.field or field, **cause.values)
 
 
 def convert_error(error: Exception) -> ApiError:

@@ -1,5 +1,8 @@
 """Typed errors. Each domain subclasses these in its own errors.py."""
 
+from collections.abc import Sequence
+
+from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
 # The codes of the published subclasses, which form the OpenAPI file's ErrorCode enum.
@@ -93,3 +96,13 @@ class DatabaseUnavailableError(ApiError):
     status = 503
     code = "database_unavailable"
     message = "The database is unavailable"
+
+
+def convert_validation_errors(errors: Sequence[ErrorDetails]) -> ApiError:
+    """Return the first of Pydantic's `errors`, with `field` set to its dotted location."""
+    first_error = errors[0]
+    field = ".".join(str(part) for part in first_error["loc"]) or "body"
+    cause = first_error.get("ctx", {}).get("error")
+    if not isinstance(cause, ApiError):
+        return InvalidInputError(field, reason=first_error["msg"])
+    return type(cause)(cause.field or field, **cause.values)

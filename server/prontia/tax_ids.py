@@ -1,5 +1,6 @@
 """CPF and CNPJ: validation, the stored form and the display form."""
 
+import operator
 import re
 from typing import Annotated
 
@@ -7,6 +8,7 @@ from pydantic import AfterValidator, Field
 
 from prontia.errors import InvalidInputError
 
+_ASCII_ZERO = ord("0")
 _CPF_WEIGHTS = (11, 10, 9, 8, 7, 6, 5, 4, 3, 2)
 _CNPJ_WEIGHTS = (6, 5, 4, 3, 2, 9, 8, 7, 6, 5, 4, 3, 2)
 _CPF_PATTERN = re.compile(r"([0-9]{3})([0-9]{3})([0-9]{3})([0-9]{2})")
@@ -67,8 +69,8 @@ def _is_valid(tax_id: str, pattern: re.Pattern[str], weights: tuple[int, ...]) -
 
 
 def _compute_check_digit(characters: str, weights: tuple[int, ...]) -> str:
-    values = [ord(character) - ord("0") for character in characters]
-    remainder = sum(value * weight for value, weight in zip(values, weights, strict=True)) % 11
+    values = [code - _ASCII_ZERO for code in characters.encode()]
+    remainder = sum(map(operator.mul, values, weights)) % 11
     return "0" if remainder < 2 else str(11 - remainder)
 
 

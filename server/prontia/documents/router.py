@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, Response, status
+from fastapi import APIRouter, Form, Query, Response, UploadFile, status
 
 from prontia.audit.models import AuditAction
 from prontia.dependencies import MemberScope, Session, StaffScope
@@ -13,13 +13,17 @@ from prontia.documents.schemas import (
     DocumentTemplateRead,
     DocumentUpdate,
     DocumentWithdrawal,
-    SignatureUpload,
+    SignatureEvidence,
 )
 from prontia.pdf.rendering import render_pdf
 from prontia.pdf.response import PdfResponse
 from prontia.schemas import Page
 
 router = APIRouter(tags=["documents"])
+
+
+class SignatureUpload(SignatureEvidence):
+    image: UploadFile
 
 
 @router.get("/document-templates")

@@ -2,7 +2,6 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from fastapi import UploadFile
 from pydantic import AfterValidator, Field, model_validator
 
 from prontia.documents.models import DocumentStatus, DocumentType, SignatureParty
@@ -112,10 +111,6 @@ class SignatureEvidence(ApiModel):
             field = "lat" if self.lat is None else "lng"
             raise InvalidInputError(field, reason="lat and lng must be sent together")
         return self
-
-
-class SignatureUpload(SignatureEvidence):
-    image: UploadFile
 
 
 class SignatureRead(ApiModel):

@@ -15,8 +15,13 @@ from prontia.accounts.memberships import load_scope
 from prontia.accounts.tokens import TokenKind, decode_token
 from prontia.database import SessionFactory
 from prontia.dependencies import get_staff_scope
-from prontia.error_handlers import convert_error, convert_validation_errors
-from prontia.errors import DatabaseUnavailableError, InternalError, UnauthenticatedError
+from prontia.error_handlers import convert_error
+from prontia.errors import (
+    DatabaseUnavailableError,
+    InternalError,
+    UnauthenticatedError,
+    convert_validation_errors,
+)
 from prontia.flow.broadcaster import Broadcaster, Subscriber
 from prontia.flow.schemas import SocketCredentials, SocketMessage
 from prontia.schemas import ApiModel

@@ -2,56 +2,65 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from typing import NamedTuple
 
 from prontia.patient_import.schemas import ImportedPatient
 from prontia.patient_import.text import build_comparison_key
 
-# From the strongest evidence of identity to the weakest.
-_IDENTIFYING_FIELDS = ("tax_id", "birth_date", "phone", "email")
-
 FieldNames = tuple[str, ...]
+
+
+class Identity(NamedTuple):
+    name_key: str
+    # The filled fields, from the strongest evidence of identity to the weakest.
+    values_by_field: dict[str, object]
+
+
+def build_identity(patient: ImportedPatient) -> Identity:
+    values_by_field = {
+        "tax_id": patient.tax_id,
+        "birth_date": patient.birth_date,
+        "phone": patient.phone,
+        "email": patient.email and patient.email.lower(),
+    }
+    return Identity(
+        build_comparison_key(patient.name),
+        {field: value for field, value in values_by_field.items() if value},
+    )
 
 
 class PatientIndex:
     """Known patients. A lookup takes constant time, however many of them share a name."""
 
-    def __init__(self, patients: Iterable[ImportedPatient]) -> None:
-        self._names_by_cpf: dict[str, str] = {}
+    def __init__(self, identities: Iterable[Identity]) -> None:
+        self._names_by_cpf: dict[object, str] = {}
         self._filled_fields_by_name: defaultdict[str, set[FieldNames]] = defaultdict(set)
-        self._values: set[tuple[str, FieldNames, str, str]] = set()
-        for patient in patients:
-            self.add_patient(patient)
+        self._values: set[tuple[str, FieldNames, str, object]] = set()
+        for identity in identities:
+            self.add_patient(identity)
 
-    def add_patient(self, patient: ImportedPatient) -> None:
-        name, values = build_comparison_key(patient.name), _get_identifying_values(patient)
+    def add_patient(self, identity: Identity) -> None:
+        name, values = identity
         filled_fields = tuple(values)
         self._filled_fields_by_name[name].add(filled_fields)
-        self._values.update((name, filled_fields, field, value) for field, value in values.items())
-        if patient.tax_id:
-            self._names_by_cpf[patient.tax_id] = name
+        for field, value in values.items():
+            self._values.add((name, filled_fields, field, value))
+        if "tax_id" in values:
+            self._names_by_cpf[values["tax_id"]] = name
 
-    def has_cpf_conflict(self, patient: ImportedPatient) -> bool:
+    def has_cpf_conflict(self, identity: Identity) -> bool:
         """Whether the CPF is known under another first name, as a parent's on a child's row is."""
-        holder_name = self._names_by_cpf.get(patient.tax_id or "")
-        if holder_name is None:
-            return False
-        return holder_name.split()[:1] != build_comparison_key(patient.name).split()[:1]
+        name, values = identity
+        holder_name = self._names_by_cpf.get(values.get("tax_id"))
+        return holder_name is not None and holder_name.split()[:1] != name.split()[:1]
 
-    def has_patient(self, patient: ImportedPatient) -> bool:
+    def has_patient(self, identity: Identity) -> bool:
         """Match by CPF, or by name unless the strongest field that both have filled differs."""
-        if patient.tax_id in self._names_by_cpf:
+        name, values = identity
+        if values.get("tax_id") in self._names_by_cpf:
             return True
-        name, values = build_comparison_key(patient.name), _get_identifying_values(patient)
         for filled_fields in self._filled_fields_by_name.get(name, ()):
             field = next((field for field in filled_fields if field in values), None)
             if field is None or (name, filled_fields, field, values[field]) in self._values:
                 return True
         return False
-
-
-def _get_identifying_values(patient: ImportedPatient) -> dict[str, str]:
-    return {
-        field: str(value).lower()
-        for field in _IDENTIFYING_FIELDS
-        if (value := getattr(patient, field))
-    }

@@ -54,21 +54,12 @@ def read_rows(header: Header) -> list[SourceRow]:
 
 def parse_row(row: SourceRow, today: date) -> ImportedPatient | list[RowError]:
     """Return the row's patient, or an error for each invalid cell."""
-    errors = []
-
-    def parse_cell(field: str, parse_text: Callable[[str], ValueT]) -> ValueT | None:
-        text = row.texts_by_field.get(field, "")
-        try:
-            return parse_text(text) if text or field == "name" else None
-        except ApiError as error:
-            errors.append(build_row_error(row, field, type(error)))
-            return None
-
-    name = parse_cell("name", _parse_name)
-    birth_date = parse_cell("birthDate", partial(parse_birth_date, today=today))
-    phone = parse_cell("phone", normalize_phone)
-    email = parse_cell("email", normalize_email)
-    tax_id = parse_cell("taxId", _parse_cpf)
+    errors: list[RowError] = []
+    name = _parse_cell(row, "name", _parse_name, errors)
+    birth_date = _parse_cell(row, "birthDate", partial(parse_birth_date, today=today), errors)
+    phone = _parse_cell(row, "phone", normalize_phone, errors)
+    email = _parse_cell(row, "email", normalize_email, errors)
+    tax_id = _parse_cell(row, "taxId", _parse_cpf, errors)
     if name is None or errors:
         return errors
     return ImportedPatient(name, birth_date, phone, email, tax_id)
@@ -103,6 +94,18 @@ def _clean_cell(cell: str) -> str:
     if match := _WHOLE_NUMBER_PATTERN.fullmatch(text):
         return match[1]
     return "" if text.lower() in _EMPTY_MARKERS else text
+
+
+def _parse_cell(
+    row: SourceRow, field: str, parse_text: Callable[[str], ValueT], errors: list[RowError]
+) -> ValueT | None:
+    """Return None for an empty or invalid cell, and append an invalid one's error to `errors`."""
+    text = row.texts_by_field.get(field, "")
+    try:
+        return parse_text(text) if text or field == "name" else None
+    except ApiError as error:
+        errors.append(build_row_error(row, field, type(error)))
+        return None
 
 
 def _parse_name(text: str) -> str:

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date
 from typing import NamedTuple
 
@@ -14,9 +15,13 @@ class ImportedPatient(NamedTuple):
     tax_id: str | None
 
 
-class RowError(ApiModel):
-    row: int = Field(description="The row's number as a spreadsheet shows it.")
-    field: str = Field(description="name, birthDate, phone, email or taxId.")
+# Not a Pydantic model, which takes ten times the memory: a file can have an error in every cell.
+@dataclass(frozen=True, slots=True)
+class RowError:
+    # The row's number as a spreadsheet shows it.
+    row: int
+    # name, birthDate, phone, email or taxId.
+    field: str
     value: str
     code: str
     detail: str

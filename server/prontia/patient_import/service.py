@@ -1,7 +1,5 @@
 import asyncio
-from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import date
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -14,16 +12,13 @@ from prontia.audit.service import record_event
 from prontia.clinics.service import get_clinic
 from prontia.clock import get_now, get_today
 from prontia.database import acquire_lock
-from prontia.patient_import.dates import check_day_first
-from prontia.patient_import.headers import find_header
-from prontia.patient_import.matching import PatientIndex
-from prontia.patient_import.rows import build_row_error, parse_row, read_rows
+from prontia.patient_import.patient_file import PatientFile
 from prontia.patient_import.schemas import ImportedPatient, ImportReport
-from prontia.patient_import.tables import list_tables
-from prontia.patients.errors import CpfInUseError
 from prontia.patients.models import Patient
 from prontia.queries import build_scope_condition
 from prontia.scope import Actor
+
+BATCH_SIZE = 2_000
 
 # ON CONFLICT covers a CPF that reception registers while the import runs.
 _INSERT = text("""
@@ -36,7 +31,7 @@ _INSERT = text("""
         CAST(:name AS text[]), CAST(:birth_date AS date[]), CAST(:phone AS text[]),
         CAST(:email AS text[]), CAST(:tax_id AS text[])
     )
-    ON CONFLICT DO NOTHING
+    ON CONFLICT (clinic_id, tax_id) DO NOTHING
 """)
 _PROJECTION: Select[Any] = Select(*(getattr(Patient, name) for name in ImportedPatient._fields))
 
@@ -51,11 +46,9 @@ async def preview_import(
     session: AsyncSession, actor: Actor, content: bytes, file_name: str
 ) -> ImportPreview:
     """Return what `import_patients` would do, and write nothing."""
-    clinic = await get_clinic(session, actor)
-    today = get_today(ZoneInfo(clinic.timezone))
-    registered_rows = await session.exec(_PROJECTION.where(build_scope_condition(actor, Patient)))
-    registered_patients = map(ImportedPatient._make, registered_rows)
-    return await asyncio.to_thread(_build_preview, content, file_name, registered_patients, today)
+    file = await _read_file(session, actor, content, file_name)
+    new_patients = await asyncio.to_thread(file.select_new_patients, file.rows)
+    return ImportPreview(file.build_report(len(new_patients)), new_patients)
 
 
 async def import_patients(
@@ -63,50 +56,43 @@ async def import_patients(
 ) -> ImportReport:
     """Create the patients of the rows that are valid and not yet registered."""
     await acquire_lock(session, f"patient_import:{actor.clinic_id}")
-    preview = await preview_import(session, actor, content, file_name)
-    await _insert_patients(session, actor, preview.new_patients)
-    details = {"createdCount": str(preview.report.created_count)}
+    file = await _read_file(session, actor, content, file_name)
+    created_count = await _insert_new_patients(session, actor, file)
+    details = {"createdCount": str(created_count)}
     record_event(
         session, actor, AuditAction.IMPORTED, AuditEntity.PATIENT, actor.clinic_id, details=details
     )
-    return preview.report
+    return file.build_report(created_count)
 
 
-def _build_preview(
-    content: bytes, file_name: str, registered_patients: Iterable[ImportedPatient], today: date
-) -> ImportPreview:
-    header = find_header(list_tables(content, file_name))
-    rows = read_rows(header)
-    check_day_first({row.number: row.texts_by_field.get("birthDate", "") for row in rows})
-    known_patients = PatientIndex(registered_patients)
-    new_patients = []
-    errors = []
-    skipped_count = 0
-    for row in rows:
-        result = parse_row(row, today)
-        if not isinstance(result, ImportedPatient):
-            errors.extend(result)
-        elif known_patients.has_cpf_conflict(result):
-            errors.append(build_row_error(row, "taxId", CpfInUseError))
-        elif known_patients.has_patient(result):
-            skipped_count += 1
-        else:
-            known_patients.add_patient(result)
-            new_patients.append(result)
-    report = ImportReport(
-        created_count=len(new_patients),
-        skipped_count=skipped_count,
-        errors=errors,
-        ignored_columns=header.ignored_titles,
-    )
-    return ImportPreview(report, new_patients)
+async def _read_file(
+    session: AsyncSession, actor: Actor, content: bytes, file_name: str
+) -> PatientFile:
+    clinic = await get_clinic(session, actor)
+    today = get_today(ZoneInfo(clinic.timezone))
+    registered_rows = await session.exec(_PROJECTION.where(build_scope_condition(actor, Patient)))
+    registered_patients = map(ImportedPatient._make, registered_rows)
+    return await asyncio.to_thread(PatientFile, content, file_name, registered_patients, today)
 
 
-async def _insert_patients(
+async def _insert_new_patients(session: AsyncSession, actor: Actor, file: PatientFile) -> int:
+    """Parse each batch of rows in a thread while PostgreSQL inserts the previous batch."""
+    created_count = 0
+    patients: list[ImportedPatient] = []
+    for offset in range(0, len(file.rows), BATCH_SIZE):
+        rows = file.rows[offset : offset + BATCH_SIZE]
+        selection = asyncio.create_task(asyncio.to_thread(file.select_new_patients, rows))
+        created_count += await _insert_batch(session, actor, patients)
+        patients = await selection
+    return created_count + await _insert_batch(session, actor, patients)
+
+
+async def _insert_batch(
     session: AsyncSession, actor: Actor, patients: list[ImportedPatient]
-) -> None:
+) -> int:
     columns = {
         name: [getattr(patient, name) for patient in patients] for name in ImportedPatient._fields
     }
+    parameters = {"clinic_id": actor.clinic_id, "now": get_now(), **columns}
     connection = await session.connection()
-    await connection.execute(_INSERT, {"clinic_id": actor.clinic_id, "now": get_now(), **columns})
+    return (await connection.execute(_INSERT, parameters)).rowcount
