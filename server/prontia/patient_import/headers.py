@@ -55,7 +55,7 @@ def find_header(tables: list[Table]) -> Header:
     for table in tables:
         # Quoted cells are malformed under every delimiter but the file's own.
         with suppress(MalformedImportRowError):
-            for row_number, cells in islice(table(), MAX_HEADER_ROW_NUMBER):
+            for row_number, cells in islice(table.read_rows(), MAX_HEADER_ROW_NUMBER):
                 header = _parse_header(table, row_number, cells)
                 if "name" in header.indexes_by_field:
                     candidates.append(header)

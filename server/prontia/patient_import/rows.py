@@ -1,7 +1,7 @@
 """Conversion of a table's rows to patients."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from datetime import date
 from functools import partial
@@ -37,18 +37,12 @@ class SourceRow:
     texts_by_field: dict[str, str]
 
 
-def read_rows(header: Header) -> list[SourceRow]:
-    """Return the rows below `header`, except empty ones and repetitions of the header."""
-    header_texts = _extract_texts(header, header.titles)
-    rows = []
-    for number, cells in header.table():
-        if number <= header.row_number or not any(cells):
-            continue
-        texts_by_field = _extract_texts(header, cells)
-        if texts_by_field and texts_by_field != header_texts:
-            rows.append(SourceRow(number, texts_by_field))
-        if len(rows) > MAX_ROW_COUNT:
-            raise TooLargeError(limit=f"{MAX_ROW_COUNT:,} rows")
+def read_rows(header: Header) -> Iterator[SourceRow]:
+    """Iterate over the rows below `header`, except empty ones and repetitions of the header."""
+    rows = _stream_rows(header)
+    if header.table.estimate_row_count() > MAX_ROW_COUNT:
+        # Reading to the end first rejects an oversized file before any row is parsed or inserted.
+        return iter(list(rows))
     return rows
 
 
@@ -73,6 +67,21 @@ def build_row_error(row: SourceRow, field: str, error_class: type[ApiError]) -> 
         code=error_class.code,
         detail=error_class(field).detail,
     )
+
+
+def _stream_rows(header: Header) -> Iterator[SourceRow]:
+    header_texts = _extract_texts(header, header.titles)
+    row_count = 0
+    for number, cells in header.table.read_rows():
+        if number <= header.row_number or not any(cells):
+            continue
+        texts_by_field = _extract_texts(header, cells)
+        if not texts_by_field or texts_by_field == header_texts:
+            continue
+        row_count += 1
+        if row_count > MAX_ROW_COUNT:
+            raise TooLargeError(limit=f"{MAX_ROW_COUNT:,} rows")
+        yield SourceRow(number, texts_by_field)
 
 
 def _extract_texts(header: Header, cells: list[str]) -> dict[str, str]:

@@ -1,5 +1,6 @@
 import asyncio
 from dataclasses import dataclass
+from itertools import chain
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -17,8 +18,6 @@ from prontia.patient_import.schemas import ImportedPatient, ImportReport
 from prontia.patients.models import Patient
 from prontia.queries import build_scope_condition
 from prontia.scope import Actor
-
-BATCH_SIZE = 2_000
 
 # ON CONFLICT covers a CPF that reception registers while the import runs.
 _INSERT = text("""
@@ -47,7 +46,7 @@ async def preview_import(
 ) -> ImportPreview:
     """Return what `import_patients` would do, and write nothing."""
     file = await _read_file(session, actor, content, file_name)
-    new_patients = await asyncio.to_thread(file.select_new_patients, file.rows)
+    new_patients = await asyncio.to_thread(list, chain.from_iterable(file.read_batches()))
     return ImportPreview(file.build_report(len(new_patients)), new_patients)
 
 
@@ -76,15 +75,15 @@ async def _read_file(
 
 
 async def _insert_new_patients(session: AsyncSession, actor: Actor, file: PatientFile) -> int:
-    """Parse each batch of rows in a thread while PostgreSQL inserts the previous batch."""
+    """Read each batch in a thread while PostgreSQL inserts the previous one."""
+    batches = file.read_batches()
     created_count = 0
-    patients: list[ImportedPatient] = []
-    for offset in range(0, len(file.rows), BATCH_SIZE):
-        rows = file.rows[offset : offset + BATCH_SIZE]
-        selection = asyncio.create_task(asyncio.to_thread(file.select_new_patients, rows))
-        created_count += await _insert_batch(session, actor, patients)
-        patients = await selection
-    return created_count + await _insert_batch(session, actor, patients)
+    batch = await asyncio.to_thread(next, batches, None)
+    while batch is not None:
+        next_batch = asyncio.create_task(asyncio.to_thread(next, batches, None))
+        created_count += await _insert_batch(session, actor, batch)
+        batch = await next_batch
+    return created_count
 
 
 async def _insert_batch(

@@ -3,6 +3,7 @@
 import csv
 from collections.abc import Callable, Iterator
 from contextlib import suppress
+from dataclasses import dataclass
 from functools import partial
 from io import BytesIO, StringIO
 from pathlib import PurePath
@@ -20,8 +21,14 @@ _CSV_DELIMITERS = ";,\t"
 _UNSUPPORTED_SUFFIXES = (".xls", ".ods", ".numbers")
 
 NumberedRow = tuple[int, list[str]]
-# Each call iterates from the first row.
-Table = Callable[[], Iterator[NumberedRow]]
+
+
+@dataclass(frozen=True)
+class Table:
+    # Each call iterates from the first row.
+    read_rows: Callable[[], Iterator[NumberedRow]]
+    # Parses no cell.
+    estimate_row_count: Callable[[], int]
 
 
 def list_tables(content: bytes, file_name: str) -> list[Table]:
@@ -34,7 +41,10 @@ def list_tables(content: bytes, file_name: str) -> list[Table]:
     if suffix == ".xlsx":
         return _list_worksheets(content)
     text = _decode_text(content)
-    return [partial(_read_csv, text, delimiter) for delimiter in _CSV_DELIMITERS]
+    return [
+        Table(partial(_read_csv, text, delimiter), partial(text.count, "\n"))
+        for delimiter in _CSV_DELIMITERS
+    ]
 
 
 def _decode_text(content: bytes) -> str:
@@ -65,4 +75,7 @@ def _list_worksheets(content: bytes) -> list[Table]:
         raise TooLargeError(limit=f"{MAX_UNCOMPRESSED_SIZE_MB} MB uncompressed")
     with convert_xlsx_errors():
         reader = XlsxReader(archive)
-    return [partial(reader.read_rows, sheet_path) for sheet_path in reader.sheet_paths]
+    return [
+        Table(partial(reader.read_rows, path), partial(reader.estimate_row_count, path))
+        for path in reader.sheet_paths
+    ]

@@ -16,6 +16,7 @@ from openpyxl.utils import column_index_from_string
 from openpyxl.utils.datetime import from_excel
 from openpyxl.xml.constants import ARC_SHARED_STRINGS, ARC_STYLE, ARC_WORKBOOK, SHEET_MAIN_NS
 
+from prontia.body_limit import MEGABYTE
 from prontia.patient_import.errors import UnreadableImportFileError
 
 _ROW_TAG = f"{{{SHEET_MAIN_NS}}}row"
@@ -67,6 +68,14 @@ class XlsxReader:
                         cells += [""] * (column_index - len(cells))
                     cells.append(self._read_cell(cell))
                 yield row_number, cells
+
+    def estimate_row_count(self, sheet_path: str) -> int:
+        """Count the rows' closing tags, except those that span two chunks."""
+        row_count = 0
+        with convert_xlsx_errors(), self._archive.open(sheet_path) as source:
+            while chunk := source.read(MEGABYTE):
+                row_count += chunk.count(b"row>")
+        return row_count
 
     def _read_cell(self, cell: Element) -> str:
         cell_type, value = cell.get("t", "n"), cell.findtext(_VALUE_TAG, "")
