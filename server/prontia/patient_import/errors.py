@@ -35,3 +35,9 @@ class InvalidImportDateError(InvalidInputError):
     code = "import_invalid_date"
     message = "{field}: expected a date from 1900 on, as DD/MM/YYYY"
     is_published = False
+
+
+class NumericImportDateError(InvalidInputError):
+    code = "import_numeric_date"
+    message = "{field}: expected a date, not a number; format the column as DD/MM/YYYY"
+    is_published = False

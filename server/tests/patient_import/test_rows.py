@@ -26,6 +26,24 @@ def test_birth_date_is_read_day_first(preview_file, text, expected_date):
     assert patient.birth_date == expected_date
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_date"),
+    [
+        ("05/fev/84", date(1984, 2, 5)),
+        ("5-Dec-1984", date(1984, 12, 5)),
+        ("1º de MARÇO de 1984", date(1984, 3, 1)),
+        ("5 de set. de 1984", date(1984, 9, 5)),
+        ("5 sept 1984", date(1984, 9, 5)),
+        ("5 de enero de 1984", date(1984, 1, 5)),
+        ("October 5, 1984", date(1984, 10, 5)),
+    ],
+)
+def test_month_name_is_read_in_each_language(preview_file, text, expected_date):
+    [patient] = preview_file(f"{HEADER}Ana;{text}").new_patients
+
+    assert patient.birth_date == expected_date
+
+
 def test_cpf_regains_its_leading_zero(preview_file):
     assert preview_file(f"{HEADER}Ana;;;;1234567890").new_patients[0].tax_id == "01234567890"
 
@@ -43,6 +61,8 @@ def test_decimal_zero_is_not_a_phone_digit(preview_file):
         ("Ana;31/02/1984", ("birthDate", "31/02/1984", "import_invalid_date")),
         ("Ana;12/25/1984", ("birthDate", "12/25/1984", "import_invalid_date")),
         ("Ana;30/12/1899", ("birthDate", "30/12/1899", "import_invalid_date")),
+        ("Ana;5 ma 1984", ("birthDate", "5 ma 1984", "import_invalid_date")),
+        ("Ana;30746", ("birthDate", "30746", "import_numeric_date")),
         ("Ana;02/03/2027", ("birthDate", "02/03/2027", "birth_date_in_future")),
         ("Ana;;5555-0142", ("phone", "5555-0142", "invalid_phone")),
         ("Ana;;;ana@", ("email", "ana@", "invalid_patient_email")),

@@ -195,4 +195,9 @@ BY_CODE = {
         pt="A data de nascimento não é válida. Use DD/MM/AAAA.",
         es="La fecha de nacimiento no es válida. Usa DD/MM/AAAA.",
     ),
+    "import_numeric_date": Message(
+        en="The date of birth was saved as a number. Format the column as a DD/MM/YYYY date.",
+        pt="A data de nascimento foi salva como número. Formate a coluna como data DD/MM/AAAA.",
+        es="La fecha de nacimiento se guardó como número. Dale a la columna el formato DD/MM/AAAA.",
+    ),
 }
