@@ -158,6 +158,10 @@ for (const variant of VARIANTS) {
       await capturePage(page, 'access-staff');
       await submitForm(page);
       await capturePage(page, 'link-code');
+      await page.goto(`${clinicUrl}access/link-code?patientId=${child.id}`);
+      await submitForm(page);
+      await page.goto(`${clinicUrl}accounts`);
+      await capturePage(page, 'accounts-link-codes');
       await page.goto(`${clinicUrl}accounts/${patient.userId}`);
       await page.locator('main [popovertarget]').first().click();
       await capturePage(page, 'accounts-confirmation');

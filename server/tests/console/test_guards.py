@@ -5,6 +5,9 @@ import re
 import pytest
 import time_machine
 
+from prontia.accounts.link_codes import issue_link_code
+from prontia.accounts.models import LinkCode
+from prontia.accounts.schemas import MembershipInput
 from prontia.anamnesis.models import AnamnesisTemplate
 from prontia.audit.models import AuditEvent
 from prontia.clinics.models import Issuer
@@ -74,11 +77,13 @@ def path_values(database, clinic):
     owner = {"clinic_id": clinic.actor.clinic_id}
     template = database.insert_row(DocumentTemplate(**owner, type="consent", title="T", body="B"))
     database.insert_row(AnamnesisTemplate(**owner, id=template.id, name="Form", questions=[]))
+    database.run_operation(issue_link_code, clinic.actor, MembershipInput(role="staff"))
     return {
         "block_id": create_block(staff, "2027-03-02T08:00:00Z", "2027-03-02T09:00:00Z")["id"],
         "clinic_id": clinic.id,
         "issuer_id": database.list_rows(Issuer, **owner)[0].id,
         "kind": "titles",
+        "link_code_id": database.list_rows(LinkCode, **owner)[0].id,
         "locale": "en",
         "membership_id": staff.membership_id,
         "method": "account",

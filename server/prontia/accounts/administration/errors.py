@@ -23,3 +23,9 @@ class NotMinorError(InvalidInputError):
     code = "not_minor"
     message = "{field}: requires a patient whose birth date makes them a minor"
     is_published = False
+
+
+class LinkCodeRedeemedError(ConflictError):
+    code = "link_code_redeemed"
+    message = "The link code is already redeemed"
+    is_published = False

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from prontia.accounts import link_codes, provisioning
+from prontia.accounts import provisioning
 from prontia.accounts.administration.errors import (
     LastManagerError,
     NotMinorError,
@@ -35,23 +35,6 @@ async def add_membership(
         raise UnknownMemberError("login")
     await check_age_limit(session, actor, membership_input)
     return await provisioning.add_membership(session, actor, user, membership_input)
-
-
-async def issue_link_code(
-    session: AsyncSession, actor: Actor, membership_input: MembershipInput
-) -> str:
-    await check_age_limit(session, actor, membership_input)
-    code = await link_codes.issue_link_code(session, actor, membership_input)
-    record_event(
-        session,
-        actor,
-        AuditAction.CREATED,
-        AuditEntity.LINK_CODE,
-        actor.clinic_id,
-        patient_id=membership_input.patient_id,
-        details={"role": membership_input.role},
-    )
-    return code
 
 
 async def update_membership(

@@ -32,6 +32,21 @@ CODE_EXPIRY = Message(
     pt="Ele pode ser usado uma vez, até {expiry}.",
     es="Se puede usar una vez, hasta el {expiry}.",
 )
+PENDING_CODES = Message(
+    en="Unused link codes", pt="Códigos de vínculo não usados", es="Códigos de vinculación sin usar"
+)
+PENDING_CODES_HINT = Message(
+    en="Revoke a code that was lost or given to the wrong person.",
+    pt="Revogue um código que foi perdido ou entregue à pessoa errada.",
+    es="Revoca un código que se perdió o se entregó a la persona equivocada.",
+)
+CODE_ISSUED_AT = Message(en="Issued {time}", pt="Gerado em {time}", es="Generado el {time}")
+REVOKE_CODE = Message(en="Revoke", pt="Revogar", es="Revocar")
+REVOKE_CONSEQUENCE = Message(
+    en="The code stops working now. You can issue another one.",
+    pt="O código deixa de funcionar agora. Você pode gerar outro.",
+    es="El código deja de funcionar ahora. Puedes generar otro.",
+)
 
 METHODS = {
     "account": Message(en="New login", pt="Novo login", es="Usuario nuevo"),

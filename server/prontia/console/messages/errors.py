@@ -102,6 +102,11 @@ BY_CODE = {
         es="Nadie en esta clínica tiene este usuario. "
         "Para uno de otra clínica, usa un código de vinculación.",
     ),
+    "link_code_redeemed": Message(
+        en="This code has already been used. To end the access it gave, deactivate it in Accounts.",
+        pt="Este código já foi usado. Para encerrar o acesso concedido, desative-o em Contas.",
+        es="Este código ya se usó. Para terminar el acceso concedido, desactívalo en Cuentas.",
+    ),
     "shared_account": Message(
         en="This login also belongs to another clinic, so you can't reset its password, block it "
         "or change its name and e-mail. You can still deactivate its access here.",

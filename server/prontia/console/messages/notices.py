@@ -11,6 +11,7 @@ class Notice(StrEnum):
     PASSWORD_CHANGED = "password_changed"
     QR_REPLACED = "qr_replaced"
     LOGINS_EXIST = "logins_exist"
+    LINK_CODE_REVOKED = "link_code_revoked"
 
 
 BY_NOTICE = {
@@ -28,5 +29,8 @@ BY_NOTICE = {
         en="Those patients already have a login",
         pt="Esses pacientes já têm login",
         es="Esos pacientes ya tienen usuario",
+    ),
+    Notice.LINK_CODE_REVOKED: Message(
+        en="Code revoked", pt="Código revogado", es="Código revocado"
     ),
 }

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from prontia.accounts.administration import memberships, users
+from prontia.accounts.administration import link_codes, memberships, users
 from prontia.accounts.administration.batch import suggest_login
 from prontia.accounts.administration.schemas import AccountInput, MemberReference
 from prontia.accounts.link_codes import LINK_CODE_LIFETIME
@@ -13,6 +13,7 @@ from prontia.accounts.models import Relationship
 from prontia.clock import get_now
 from prontia.console.dependencies import ClinicContext, Context, SubmittedForm
 from prontia.console.forms import Form
+from prontia.console.messages.notices import Notice
 from prontia.console.pages.letters import deliver_credentials
 from prontia.console.pages.memberships import read_membership_input
 from prontia.console.pages.professionals import get_professional_names
@@ -77,10 +78,16 @@ async def issue_link_code(
 ) -> Response:
     async with form.capture_errors(context.session):
         membership_input = read_membership_input(form, patient_id)
-        code = await memberships.issue_link_code(context.session, context.scope, membership_input)
+        code = await link_codes.issue_link_code(context.session, context.scope, membership_input)
         expires_at = get_now() + LINK_CODE_LIFETIME
         return await context.render_printout("link_code.html", code=code, expires_at=expires_at)
     return await _render_form(context, form, "link-code", patient_id)
+
+
+@router.post("/link-code/{link_code_id}/revoke")
+async def revoke_link_code(context: Context, link_code_id: UUID) -> Response:
+    await link_codes.revoke_link_code(context.session, context.scope, link_code_id)
+    return context.redirect_to("/accounts", Notice.LINK_CODE_REVOKED)
 
 
 async def _render_form(

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from prontia.accounts.administration import reading, users
+from prontia.accounts.administration import link_codes, reading, users
 from prontia.accounts.administration.schemas import AccountQuery, ContactInput
 from prontia.console.dependencies import ClinicContext, Context, SubmittedForm
 from prontia.console.forms import Form
@@ -22,6 +22,7 @@ async def show_accounts(context: Context, query: Annotated[AccountQuery, Query()
         query=query,
         page=page,
         memberships=await reading.list_user_memberships(context.session, context.scope, user_ids),
+        pending_codes=await link_codes.list_pending_link_codes(context.session, context.scope),
     )
 
 

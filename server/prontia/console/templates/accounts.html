@@ -14,6 +14,23 @@
 {% endblock %}
 
 {% block content %}
+  {% if pending_codes %}
+    <section class="card stack">
+      {{ ui.heading(messages.access.PENDING_CODES, messages.access.PENDING_CODES_HINT) }}
+      <ul class="rows">
+        {% for pending_code in pending_codes %}
+          {% set link_code = pending_code.link_code %}
+          {% call ui.row(ui.tile("account-key-outline"), membership_ui.role_name(pending_code.membership_input), [
+            pending_code.patient_name,
+            t(messages.access.CODE_ISSUED_AT, time=link_code.created_at | instant(scope.timezone)),
+          ]) %}
+            {{ actions.confirm_button("/access/link-code/" ~ link_code.id ~ "/revoke",
+                                      messages.access.REVOKE_CODE, messages.access.REVOKE_CONSEQUENCE) }}
+          {% endcall %}
+        {% endfor %}
+      </ul>
+    </section>
+  {% endif %}
   {{ fields.search(text.SEARCH, "group") }}
   <div class="chips">
     {{ ui.chip_link("?" ~ {"query": query.query} | urlencode, text.ALL, query.group is none) }}
