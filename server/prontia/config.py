@@ -1,9 +1,16 @@
 """Settings, read from the environment."""
 
 from functools import cache
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import Field, SecretStr, ValidationInfo, field_validator, validate_email
+from pydantic import (
+    Field,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+    validate_email,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -30,6 +37,13 @@ class Settings(BaseSettings):
             return mail_from
         _name, address = validate_email(mail_from)
         return address
+
+    @model_validator(mode="after")
+    def check_smtp_credentials(self) -> Self:
+        # smtplib encodes credentials as ASCII, so every delivery would fail.
+        if not (self.smtp_username + self.smtp_password.get_secret_value()).isascii():
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must contain only ASCII characters")
+        return self
 
 
 @cache

@@ -34,6 +34,13 @@ def test_server_does_not_start_with_short_secret(environment, secret):
         pass
 
 
+def test_server_does_not_start_with_non_ascii_smtp_password(environment):
+    environment.setenv("SMTP_PASSWORD", "clínica")
+
+    with pytest.raises(ValidationError, match="only ASCII"), TestClient(create_app()):
+        pass
+
+
 def test_unreachable_database_is_503(environment):
     environment.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{find_free_port()}/prontia")
 
