@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
-from io import BytesIO, StringIO
+from io import BytesIO, TextIOWrapper
 from pathlib import PurePath
 from zipfile import ZipFile
 
@@ -40,25 +40,25 @@ def list_tables(content: bytes, file_name: str) -> list[Table]:
         raise UnreadableImportFileError
     if suffix == ".xlsx":
         return _list_worksheets(content)
-    text = _decode_text(content)
+    encoding = _find_encoding(content)
     return [
-        Table(partial(_read_csv, text, delimiter), partial(text.count, "\n"))
+        Table(partial(_read_csv, content, encoding, delimiter), partial(content.count, b"\n"))
         for delimiter in _CSV_DELIMITERS
     ]
 
 
-def _decode_text(content: bytes) -> str:
+def _find_encoding(content: bytes) -> str:
     for encoding in ("utf-8-sig", "cp1252"):
         with suppress(UnicodeDecodeError):
-            return content.decode(encoding)
+            content.decode(encoding)
+            return encoding
     raise UnreadableImportFileError
 
 
-def _read_csv(text: str, delimiter: str) -> Iterator[NumberedRow]:
+def _read_csv(content: bytes, encoding: str, delimiter: str) -> Iterator[NumberedRow]:
+    lines = TextIOWrapper(BytesIO(content), encoding, newline="")
     # Without strict, an unclosed quotation mark would merge the remaining rows into one cell.
-    reader = csv.reader(
-        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     row_count = 0
     try:
         for cells in reader:
