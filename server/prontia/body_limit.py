@@ -13,8 +13,6 @@ UPLOAD_LIMITS_MB = {
     "/documents/*/sign": 1,
     "/attachments": 15,
     "/admin/clinics/*/import": 20,
-    # The confirmation returns the same file in Base64, which is a third longer.
-    "/admin/clinics/*/import/confirm": 27,
 }
 # An upload's limit applies to its file. This allows for the boundaries and the other form fields.
 MULTIPART_OVERHEAD_BYTES = 16 * 1024

@@ -18,6 +18,7 @@ from prontia.database import SessionFactory
 from prontia.flow.no_shows import mark_no_shows
 from prontia.mail.sending import delete_expired_mail, send_queued_mail
 from prontia.notifications.retention import delete_expired_notifications
+from prontia.patient_import.uploads import delete_expired_uploads
 from prontia.waitlist.matching import offer_freed_slots
 from prontia.waitlist.recalls import delete_fulfilled_recalls
 
@@ -30,6 +31,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_mail: timedelta(hours=1),
     delete_expired_mailed_codes: timedelta(hours=1),
     delete_expired_notifications: timedelta(hours=1),
+    delete_expired_uploads: timedelta(minutes=10),
     delete_fulfilled_recalls: timedelta(hours=1),
     mark_no_shows: timedelta(seconds=30),
     notify_due_titles: timedelta(minutes=30),

@@ -13,6 +13,8 @@ from prontia.accounts.schemas import MembershipInput
 from prontia.accounts.throttle import delete_expired_attempts
 from prontia.notifications.models import Notification
 from prontia.notifications.retention import delete_expired_notifications
+from prontia.patient_import.models import ImportUpload
+from prontia.patient_import.uploads import delete_expired_uploads
 
 
 def create_row_in_each_table(clinic, mailbox):
@@ -20,6 +22,7 @@ def create_row_in_each_table(clinic, mailbox):
     patient.post("/me/email/code", {"email": mailbox.address, "password": patient.password})
     staff.post("/anamnesis", {"patientId": patient.patient_id})
     clinic.database.run_operation(issue_link_code, clinic.actor, MembershipInput(role="staff"))
+    clinic.database.insert_row(ImportUpload(clinic_id=clinic.id, file_name="a.csv", content=b""))
 
 
 @pytest.mark.parametrize(("remaining_seconds", "is_kept"), [(1, True), (0, False)])
@@ -31,6 +34,7 @@ def create_row_in_each_table(clinic, mailbox):
         (delete_expired_link_codes, LinkCode, timedelta(days=7)),
         (delete_expired_mailed_codes, MailedCode, timedelta(minutes=30)),
         (delete_expired_notifications, Notification, timedelta(days=30)),
+        (delete_expired_uploads, ImportUpload, timedelta(hours=1)),
     ],
 )
 def test_row_is_deleted_when_its_lifetime_ends(

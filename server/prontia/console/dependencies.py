@@ -12,7 +12,6 @@ from prontia.accounts.memberships import load_scope
 from prontia.accounts.models import User
 from prontia.accounts.schemas import MembershipRead
 from prontia.accounts.tokens import TokenKind, decode_token
-from prontia.body_limit import MEGABYTE, UPLOAD_LIMITS_MB
 from prontia.clinics.schemas import ClinicRead
 from prontia.clinics.service import get_clinic
 from prontia.console.authentication import require_manager_memberships
@@ -27,9 +26,6 @@ from prontia.errors import ForbiddenError
 from prontia.i18n import Locale
 from prontia.queries import RowT, get_row
 from prontia.scope import ClinicScope
-
-# BodyLimitMiddleware applies each path's own limit before this one.
-_MAX_FIELD_BYTES = max(UPLOAD_LIMITS_MB.values()) * MEGABYTE
 
 
 @dataclass(frozen=True)
@@ -114,7 +110,7 @@ Context = Annotated[ClinicContext, Depends(get_clinic_context)]
 
 
 async def read_form(request: Request) -> Form:
-    fields = (await request.form(max_files=1, max_part_size=_MAX_FIELD_BYTES)).multi_items()
+    fields = (await request.form(max_files=1)).multi_items()
     # Browsers send each line break of a textarea as CRLF.
     return Form(
         [(name, value.replace("\r\n", "\n")) for name, value in fields if isinstance(value, str)]

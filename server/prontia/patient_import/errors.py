@@ -41,3 +41,9 @@ class NumericImportDateError(InvalidInputError):
     code = "import_numeric_date"
     message = "{field}: expected a date, not a number; format the column as DD/MM/YYYY"
     is_published = False
+
+
+class ImportUploadExpiredError(InvalidInputError):
+    code = "import_upload_expired"
+    message = "The previewed file is no longer stored"
+    is_published = False

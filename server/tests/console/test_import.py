@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 import pytest
 
-from tests.support.console import get_alert, get_input_value, get_text
+from prontia.patient_import.uploads import delete_expired_uploads
+from tests.support.console import get_alert, get_input_value, get_text, open_console
 from tests.support.responses import get_item_values
 
 SPREADSHEET = "Nome;CPF\nJoão da Silva;012.345.678-90\nRui Prado;111.111.111-12\n".encode("cp1252")
@@ -12,8 +15,7 @@ def upload_file(console, content):
 
 
 def confirm_import(console, preview):
-    parts = {name: (None, get_input_value(preview, name)) for name in ("fileName", "content")}
-    return console.submit_form("import/confirm", files=parts)
+    return console.submit_form("import/confirm", {"uploadId": get_input_value(preview, "uploadId")})
 
 
 def test_preview_shows_row_errors_and_writes_nothing(console, manager):
@@ -36,6 +38,24 @@ def test_repeated_confirmation_creates_no_duplicate(console):
     result = confirm_import(console, preview)
 
     assert "0 New patients 1 Already registered 1 Rows with errors" in get_text(result)
+
+
+def test_expired_preview_asks_for_the_file_again(database, console, clock):
+    preview = upload_file(console, SPREADSHEET)
+    clock.shift(timedelta(hours=1))
+    database.run_operation(delete_expired_uploads)
+
+    result = confirm_import(console, preview)
+
+    assert get_alert(result) == "This preview has expired. Choose the file again."
+
+
+def test_upload_of_another_clinic_cannot_be_confirmed(console, other_clinic_manager):
+    preview = upload_file(console, SPREADSHEET)
+
+    confirm_import(open_console(other_clinic_manager), preview)
+
+    assert get_item_values(other_clinic_manager.get("/patients"), "name") == []
 
 
 def test_file_just_under_the_limit_can_be_confirmed(console, manager):

@@ -200,6 +200,11 @@ BY_CODE = {
         pt="A data de nascimento não é válida. Use DD/MM/AAAA.",
         es="La fecha de nacimiento no es válida. Usa DD/MM/AAAA.",
     ),
+    "import_upload_expired": Message(
+        en="This preview has expired. Choose the file again.",
+        pt="Esta prévia expirou. Escolha o arquivo de novo.",
+        es="Esta vista previa caducó. Elige el archivo de nuevo.",
+    ),
     "import_numeric_date": Message(
         en="The date of birth was saved as a number. Format the column as a DD/MM/YYYY date.",
         pt="A data de nascimento foi salva como número. Formate a coluna como data DD/MM/AAAA.",

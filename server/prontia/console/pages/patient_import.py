@@ -1,22 +1,22 @@
-"""The preview page carries the file to the confirmation, so the server keeps nothing in between."""
-
-from base64 import urlsafe_b64encode
+from uuid import UUID
 
 from fastapi import APIRouter, Response
-from pydantic import Base64UrlBytes
 from starlette.datastructures import UploadFile
 
 from prontia.console.dependencies import Context, SubmittedForm
 from prontia.errors import InvalidInputError
-from prontia.patient_import import service
-from prontia.schemas import ApiModel
+from prontia.patient_import import service, uploads
+from prontia.schemas import ApiModel, ShortText
 
 router = APIRouter(prefix="/import")
 
 
+class UploadForm(ApiModel):
+    file_name: ShortText
+
+
 class ConfirmationForm(ApiModel):
-    file_name: str
-    content: Base64UrlBytes
+    upload_id: UUID
 
 
 @router.get("")
@@ -30,11 +30,11 @@ async def preview_import(context: Context, form: SubmittedForm) -> Response:
     async with form.capture_errors(context.session):
         if not isinstance(upload, UploadFile) or not upload.filename:
             raise InvalidInputError("file", reason="required")
+        file_name = form.validate_as(UploadForm, file_name=upload.filename).file_name
         content = await upload.read()
-        preview = await service.preview_import(
-            context.session, context.scope, content, upload.filename
-        )
-        form.set_defaults(file_name=upload.filename, content=urlsafe_b64encode(content).decode())
+        preview = await service.preview_import(context.session, context.scope, content, file_name)
+        upload_id = uploads.store_upload(context.session, context.scope, content, file_name)
+        form.set_defaults(file_name=file_name, upload_id=upload_id)
         return context.render_page(
             "import_preview.html", form, report=preview.report, new_patients=preview.new_patients
         )
@@ -44,9 +44,10 @@ async def preview_import(context: Context, form: SubmittedForm) -> Response:
 @router.post("/confirm")
 async def import_patients(context: Context, form: SubmittedForm) -> Response:
     async with form.capture_errors(context.session):
-        file = form.validate_as(ConfirmationForm)
+        upload_id = form.validate_as(ConfirmationForm).upload_id
+        upload = await uploads.get_upload(context.session, context.scope, upload_id)
         report = await service.import_patients(
-            context.session, context.scope, file.content, file.file_name
+            context.session, context.scope, upload.content, upload.file_name
         )
         return context.render_page("import_result.html", report=report)
     return context.render_page("import_upload.html", form)

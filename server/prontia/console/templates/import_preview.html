@@ -9,7 +9,7 @@
 {% block back_link %}{{ ui.back_link("/import", t(text.OTHER_FILE)) }}{% endblock %}
 
 {% block content %}
-  {% call actions.post_form(clinic_path ~ "/import/confirm", class="stack", enctype="multipart/form-data") %}
+  {% call actions.post_form(clinic_path ~ "/import/confirm", class="stack") %}
     {{ ui.banner(t(text.NOTHING_SAVED if new_patients else text.NOTHING_NEW)) }}
     {{ report_ui.counters(report) }}
     {% if report.ignored_columns %}
@@ -28,8 +28,7 @@
     {% endif %}
     {{ report_ui.errors(report) }}
     {% if new_patients %}
-      {{ fields.hidden("fileName") }}
-      {{ fields.hidden("content") }}
+      {{ fields.hidden("uploadId") }}
       {{ actions.submit(text.CONFIRM) }}
     {% endif %}
   {% endcall %}
