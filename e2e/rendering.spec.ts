@@ -1,9 +1,16 @@
+import {getAgendaCard, openAgenda} from './support/agenda';
 import {dragCard, getCard, openBoard} from './support/careFlow';
+import type {Member} from './support/clinic';
 import {getClinicInstant} from './support/clinicTime';
 import {expect, test} from './support/fixtures';
 import {flushRenderLog, startRenderLog} from './support/renderLog';
 
 const START = getClinicInstant(0, '14:00');
+
+const checkInPatient = async (patient: Member, staff: Member) => {
+  const {qrPayload} = await staff.api.get('/checkin/qr');
+  await patient.api.post('/checkin', {qrPayload});
+};
 
 test('cached screens draw before any response arrives', async ({
   clinic,
@@ -60,10 +67,9 @@ test.describe('on the care flow board', () => {
     staff,
     phone,
   }) => {
-    const {qrPayload} = await staff.api.get('/checkin/qr');
     await flushRenderLog(phone.page);
 
-    await patient.api.post('/checkin', {qrPayload});
+    await checkInPatient(patient, staff);
 
     await expect(getCard(phone, 'Checked in')).toBeVisible();
     const renderedTexts = (await flushRenderLog(phone.page)).flat();
@@ -88,5 +94,63 @@ test.describe('on the care flow board', () => {
     expect(commits.flat()).toEqual([]);
     // A hidden tab's timer can commit meanwhile.
     expect(commits.length).toBeLessThan(10);
+  });
+});
+
+test.describe('on the agenda', () => {
+  test.beforeEach(async ({clinic, patient, otherPatient, staff, phone}) => {
+    await clinic.bookAppointment(otherPatient, START);
+    await clinic.bookAppointment(patient, getClinicInstant(0, '13:00'));
+    await startRenderLog(phone.page);
+    await openAgenda(phone, staff);
+    await expect(getAgendaCard(phone, 'Bruno Costa')).toBeVisible();
+  });
+
+  test('a live event renders only the card that changed', async ({
+    patient,
+    staff,
+    phone,
+  }) => {
+    await flushRenderLog(phone.page);
+
+    await checkInPatient(patient, staff);
+
+    await expect(getAgendaCard(phone, 'Ana Ribeiro')).toContainText(
+      'Checked in',
+    );
+    const renderedTexts = (await flushRenderLog(phone.page)).flat();
+    expect(renderedTexts).toContain('Ana Ribeiro');
+    expect(renderedTexts).not.toContain('Bruno Costa');
+  });
+
+  test('a live event is not rendered while another tab is open', async ({
+    patient,
+    staff,
+    phone,
+  }) => {
+    const card = await getAgendaCard(phone, 'Ana Ribeiro').elementHandle();
+    await openBoard(phone);
+
+    await checkInPatient(patient, staff);
+
+    await expect(getCard(phone, 'Checked in')).toBeVisible();
+    expect(await card?.textContent()).toContain('Scheduled');
+  });
+
+  test('returning to the tab shows a live event before any response', async ({
+    patient,
+    staff,
+    phone,
+  }) => {
+    await openBoard(phone);
+    await checkInPatient(patient, staff);
+    await expect(getCard(phone, 'Checked in')).toBeVisible();
+    await phone.page.route('**/api/**', () => undefined);
+
+    await phone.getTab('Agenda').click();
+
+    await expect(getAgendaCard(phone, 'Ana Ribeiro')).toContainText(
+      'Checked in',
+    );
   });
 });

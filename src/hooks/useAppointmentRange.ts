@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {
   AppointmentRead,
@@ -40,10 +41,13 @@ export const useAppointmentRange = (
   range: AppointmentRange,
 ): UseQueryResult<AppointmentRead[]> => {
   const params = {...range, limit: MAX_PAGE_SIZE};
+  const isFocused = useIsFocused();
   useLiveAppointments();
   return useQuery({
     queryKey: getListAppointmentsQueryKey(params),
     queryFn: ({signal}) => fetchAllPages(params, signal),
     select: selectItems,
+    // A hidden screen would otherwise render each live event, which delays the visible one.
+    subscribed: isFocused,
   });
 };
