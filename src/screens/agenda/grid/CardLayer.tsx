@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {type FC, useDeferredValue} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {GridColumn} from './columns';
@@ -6,7 +6,12 @@ import {type DragState, ZERO_POINT} from './drag';
 import DragPreview from './DragPreview';
 import DropSheet from './DropSheet';
 import EdgeScroller from './EdgeScroller';
-import type {Geometry, Size} from './geometry';
+import {
+  type Geometry,
+  isCardInRegion,
+  type Region,
+  type Size,
+} from './geometry';
 import GridCard from './GridCard';
 import type {GridScroll} from './useGridScroll';
 import {usePendingMove} from './usePendingMove';
@@ -23,10 +28,19 @@ interface Props {
   geometry: Geometry;
   scroll: GridScroll;
   viewport: Size;
+  /** Its cards are in the first frame. The others follow in a background render. */
+  initialRegion: Region;
 }
 
 /** The appointments of all columns, and the drag that moves one of them. */
-const CardLayer: FC<Props> = ({columns, geometry, scroll, viewport}) => {
+const CardLayer: FC<Props> = ({
+  columns,
+  geometry,
+  scroll,
+  viewport,
+  initialRegion,
+}) => {
+  const isFirstFrame = useDeferredValue(false, true);
   const isOnline = useIsOnline();
   const drag = useSharedValue(INITIAL_DRAG);
   const {move, startMove, chooseDestination, clearMove} = usePendingMove(
@@ -38,24 +52,29 @@ const CardLayer: FC<Props> = ({columns, geometry, scroll, viewport}) => {
   return (
     <>
       {columns.flatMap(({date, cards}, columnIndex) =>
-        cards.map(({appointment, start, end, left, width}) => (
-          <GridCard
-            key={`${date} ${appointment.id}`}
-            appointment={appointment}
-            startMinute={Math.floor(start)}
-            left={(columnIndex + left) * columnWidth}
-            top={start * minuteHeight}
-            width={width * columnWidth}
-            height={(end - start) * minuteHeight}
-            isDraggable={isOnline && appointment.canReschedule}
-            isDragged={appointment.id === move?.appointment.id}
-            drag={drag}
-            scrollOffset={scroll.offset}
-            onDragStart={startMove}
-            onDragCancel={clearMove}
-            onDrop={chooseDestination}
-          />
-        )),
+        cards
+          .filter(
+            card =>
+              !isFirstFrame || isCardInRegion(initialRegion, columnIndex, card),
+          )
+          .map(({appointment, start, end, left, width}) => (
+            <GridCard
+              key={`${date} ${appointment.id}`}
+              appointment={appointment}
+              startMinute={Math.floor(start)}
+              left={(columnIndex + left) * columnWidth}
+              top={start * minuteHeight}
+              width={width * columnWidth}
+              height={(end - start) * minuteHeight}
+              isDraggable={isOnline && appointment.canReschedule}
+              isDragged={appointment.id === move?.appointment.id}
+              drag={drag}
+              scrollOffset={scroll.offset}
+              onDragStart={startMove}
+              onDragCancel={clearMove}
+              onDrop={chooseDestination}
+            />
+          )),
       )}
       {move && (
         <>

@@ -1,5 +1,5 @@
 import {type FC, type ReactNode, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {FLOATING_BUTTON_CLEARANCE} from '../../../components/FloatingButton';
 import {useStyles} from '../../../context/ThemeContext';
@@ -10,7 +10,7 @@ import CompactText from '../CompactText';
 import BlockLayer from './BlockLayer';
 import CardLayer from './CardLayer';
 import type {GridColumn} from './columns';
-import {type Geometry, getInitialMinute} from './geometry';
+import {type Geometry, getInitialMinute, getVisibleRegion} from './geometry';
 import GridBackground from './GridBackground';
 import {DAY_MINUTES, formatMinute, HOUR_STARTS, parseMinute} from './minutes';
 import NowLine from './NowLine';
@@ -36,6 +36,7 @@ const TimeGrid: FC<Props> = ({
 }) => {
   const styles = useStyles(createStyles);
   const {formatTime, getClinicDate} = useFormatter();
+  const windowSize = useWindowDimensions();
   const scroll = useGridScroll();
   const {horizontalView, verticalView, offset} = scroll;
   const {gutterWidth, columnWidth, minuteHeight} = geometry;
@@ -54,6 +55,15 @@ const TimeGrid: FC<Props> = ({
   }));
   const contentWidth = columns.length * columnWidth;
   const layerProps = {columns, geometry};
+  const initialColumnIndex = columns.findIndex(
+    ({date}) => date === selectedDate,
+  );
+  const initialRegion = getVisibleRegion(
+    geometry,
+    windowSize,
+    initialColumnIndex,
+    initialMinute,
+  );
 
   const scrollToInitialMinute = (): void =>
     verticalView.current?.scrollTo({
@@ -63,7 +73,7 @@ const TimeGrid: FC<Props> = ({
 
   const scrollToSelectedDate = (): void =>
     horizontalView.current?.scrollTo({
-      x: columns.findIndex(({date}) => date === selectedDate) * columnWidth,
+      x: initialColumnIndex * columnWidth,
       animated: false,
     });
 
@@ -118,7 +128,12 @@ const TimeGrid: FC<Props> = ({
             style={{width: contentWidth, height: DAY_MINUTES * minuteHeight}}>
             <GridBackground {...layerProps} />
             <BlockLayer {...layerProps} initialMinute={initialMinute} />
-            <CardLayer {...layerProps} scroll={scroll} viewport={viewport} />
+            <CardLayer
+              {...layerProps}
+              scroll={scroll}
+              viewport={viewport}
+              initialRegion={initialRegion}
+            />
             <NowLine {...layerProps} />
           </View>
         </Animated.ScrollView>

@@ -1,5 +1,11 @@
 import type {GridColumn} from './columns';
-import {computeGeometry, getInitialMinute, getTapStart} from './geometry';
+import {
+  computeGeometry,
+  getInitialMinute,
+  getTapStart,
+  getVisibleRegion,
+  isCardInRegion,
+} from './geometry';
 import {formatMinute, parseMinute} from './minutes';
 
 // Works from 08:10 to 18:00, with a walk-in that ends at 10:42.
@@ -45,3 +51,38 @@ it.each([
     expected,
   );
 });
+
+it('ends the visible region where the grid ends', () => {
+  const geometry = {
+    gutterWidth: 50,
+    columnWidth: 100,
+    columnCount: 7,
+    minuteHeight: 2,
+  };
+
+  const region = getVisibleRegion(geometry, {width: 250, height: 600}, 6, 1380);
+
+  expect(region).toEqual({
+    columns: {start: 4.5, end: 7},
+    minutes: {start: 1140, end: 1440},
+  });
+});
+
+it.each([
+  [2, 590, true],
+  [3, 590, false],
+  [0, 570, false],
+  [0, 900, false],
+])(
+  'a card in column %i at minute %i is in the region: %s',
+  (columnIndex, start, expected) => {
+    const region = {
+      columns: {start: 0, end: 2.3},
+      minutes: {start: 600, end: 900},
+    };
+
+    expect(isCardInRegion(region, columnIndex, {start, end: start + 30})).toBe(
+      expected,
+    );
+  },
+);

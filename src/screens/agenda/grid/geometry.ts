@@ -1,7 +1,7 @@
 /** Conversions between minutes and points. */
 import {COMPACT_MAX_FONT_SCALE, sizes} from '../../../theme/tokens';
 import type {GridColumn} from './columns';
-import {DAY_MINUTES} from './minutes';
+import {DAY_MINUTES, type Span} from './minutes';
 
 export const CARD_GAP = 4;
 
@@ -25,6 +25,12 @@ export interface Geometry {
   columnWidth: number;
   columnCount: number;
   minuteHeight: number;
+}
+
+/** A rectangle of the grid. Its column indexes can be fractional. */
+export interface Region {
+  columns: Span;
+  minutes: Span;
 }
 
 interface GeometryInput {
@@ -93,3 +99,38 @@ export const getInitialMinute = (
     Math.min(nowMinute - MINUTES_ABOVE_NOW, lastEnd - MIN_VISIBLE_MINUTES),
   );
 };
+
+/** A scroll view stops at the end of its content, `limit`. */
+const getScrolledSpan = (
+  start: number,
+  length: number,
+  limit: number,
+): Span => {
+  const end = Math.min(start + length, limit);
+  return {start: end - length, end};
+};
+
+/** Returns what `viewport` shows when scrolled to `columnIndex` and `minute`. */
+export const getVisibleRegion = (
+  {columnWidth, columnCount, minuteHeight}: Geometry,
+  viewport: Size,
+  columnIndex: number,
+  minute: number,
+): Region => ({
+  columns: getScrolledSpan(
+    columnIndex,
+    viewport.width / columnWidth,
+    columnCount,
+  ),
+  minutes: getScrolledSpan(minute, viewport.height / minuteHeight, DAY_MINUTES),
+});
+
+export const isCardInRegion = (
+  {columns, minutes}: Region,
+  columnIndex: number,
+  card: Span,
+): boolean =>
+  columnIndex + 1 > columns.start &&
+  columnIndex < columns.end &&
+  card.end > minutes.start &&
+  card.start < minutes.end;
