@@ -1,7 +1,6 @@
 """The pairing of clock entries into shifts, and the hours that each shift counts."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import NamedTuple
@@ -22,6 +21,7 @@ class ShiftFlag(StrEnum):
 class PartialEntry(NamedTuple):
     """The columns of ClockEntry that shifts use. They load much faster than ORM objects."""
 
+    user_id: UUID
     id: UUID
     kind: ClockKind
     at: datetime
@@ -33,41 +33,33 @@ class PartialEntry(NamedTuple):
 ShiftEntry = ClockEntry | PartialEntry
 
 
-@dataclass(frozen=True)
 class Shift:
-    # A clock-in and a clock-out, or only one of them.
-    entries: list[ShiftEntry]
-    is_latest: bool
-
-    @property
-    def start(self) -> datetime | None:
-        return self.entries[0].at if self.entries[0].kind is ClockKind.IN else None
-
-    @property
-    def end(self) -> datetime | None:
-        return self.entries[-1].at if self.entries[-1].kind is ClockKind.OUT else None
+    def __init__(self, entries: list[ShiftEntry], *, is_latest: bool) -> None:
+        """`entries` is a clock-in and a clock-out, or only one of them."""
+        first_entry, last_entry = entries[0], entries[-1]
+        self.entries = entries
+        self.start = first_entry.at if first_entry.kind is ClockKind.IN else None
+        self.end = last_entry.at if last_entry.kind is ClockKind.OUT else None
+        self.flag = self._find_flag(is_latest)
 
     @property
     def is_confirmed(self) -> bool:
         return self.start is not None and self.start == self.entries[-1].confirmed_shift_start
 
     @property
-    def flag(self) -> ShiftFlag | None:
-        start, end = self.start, self.end
-        if start is None:
-            return ShiftFlag.MISSING_IN
-        is_too_long = (end or get_now()) - start > MAX_SHIFT_DURATION
-        if end is None:
-            return ShiftFlag.MISSING_OUT if is_too_long or not self.is_latest else None
-        return ShiftFlag.TOO_LONG if is_too_long and not self.is_confirmed else None
-
-    @property
     def worked_minutes(self) -> int:
         """Ignore seconds, so that the result agrees with the times that a timesheet shows."""
-        start, end = self.start, self.end
-        if start is None or end is None or self.flag is not None:
+        if self.start is None or self.end is None or self.flag is not None:
             return 0
-        return (end - start.replace(second=0, microsecond=0)) // timedelta(minutes=1)
+        return int(self.end.timestamp() // 60 - self.start.timestamp() // 60)
+
+    def _find_flag(self, is_latest: bool) -> ShiftFlag | None:
+        if self.start is None:
+            return ShiftFlag.MISSING_IN
+        is_too_long = (self.end or get_now()) - self.start > MAX_SHIFT_DURATION
+        if self.end is None:
+            return ShiftFlag.MISSING_OUT if is_too_long or not is_latest else None
+        return ShiftFlag.TOO_LONG if is_too_long and not self.is_confirmed else None
 
 
 def build_shifts(entries: Iterable[ShiftEntry]) -> list[Shift]:
