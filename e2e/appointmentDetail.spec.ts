@@ -77,6 +77,7 @@ test('a recall that was skipped on finishing can be set later', async ({
   await phone.getOption('6 months').click();
 
   await expect(phone.toast).toContainText('Return set for');
+  await expect(phone.getButton('Book it now')).toContainText('Return set for');
   expect(await staff.api.get('/recalls')).toMatchObject({
     items: [{patientName: 'Ana Ribeiro', isDue: false}],
   });

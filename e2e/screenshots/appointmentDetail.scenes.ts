@@ -47,6 +47,10 @@ test('finishing an appointment', async ({clinic, patient, manager, phone}) => {
   await captureScene(phone, 'appointment-follow-up');
   await phone.getButton('Not now').click();
   await captureScene(phone, 'appointment-finished');
+  await phone.getButton('Set the return').click();
+  await phone.getOption('6 months').click();
+  await phone.getButton('Book it now').scrollIntoViewIfNeeded();
+  await captureScene(phone, 'appointment-recall');
 });
 
 test('the appointment form', async ({clinic, staff, phone}) => {

@@ -13,7 +13,7 @@ from sqlmodel.sql.expression import Select
 
 from prontia.clinics.models import Professional
 from prontia.clock import get_day_start, get_local_date, get_today
-from prontia.pagination import PageQuery, SortKey, fetch_page
+from prontia.pagination import SortKey, fetch_page
 from prontia.patients.models import Patient
 from prontia.queries import bind_any_id, build_scope_condition, lock_row
 from prontia.scheduling.errors import AppointmentStatusError
@@ -22,7 +22,7 @@ from prontia.scheduling.schedule import IS_APPOINTMENT_ACTIVE
 from prontia.schemas import CalendarDate, Page
 from prontia.scope import ClinicScope
 from prontia.waitlist.models import Recall
-from prontia.waitlist.schemas import RecallRead
+from prontia.waitlist.schemas import RecallQuery, RecallRead
 
 # An appointment up to this long before the due date still counts as the return.
 EARLY_RETURN_MARGIN = timedelta(days=30)
@@ -85,9 +85,11 @@ async def delete_recall(session: AsyncSession, scope: ClinicScope, recall_id: UU
 
 
 async def list_recalls(
-    session: AsyncSession, scope: ClinicScope, query: PageQuery
+    session: AsyncSession, scope: ClinicScope, query: RecallQuery
 ) -> Page[RecallRead]:
     statement = _RECALLS.where(build_scope_condition(scope, Recall), _IS_OPEN)
+    if query.appointment_id is not None:
+        statement = statement.where(Recall.appointment_id == query.appointment_id)
     page = await fetch_page(session, statement, _SORT_KEY, query)
     today = get_today(scope.timezone)
     items = [_build_recall_read(row, today) for row in page.rows]

@@ -11,6 +11,7 @@ from prontia.schemas import Page
 from prontia.waitlist import entries, offers, recalls
 from prontia.waitlist.schemas import (
     RecallInput,
+    RecallQuery,
     RecallRead,
     SlotOfferRead,
     WaitlistEntryCreate,
@@ -66,7 +67,7 @@ async def set_recall(
 
 @router.get("/recalls")
 async def list_recalls(
-    session: Session, scope: StaffScope, query: Annotated[PageQuery, Query()]
+    session: Session, scope: StaffScope, query: Annotated[RecallQuery, Query()]
 ) -> Page[RecallRead]:
     return await recalls.list_recalls(session, scope, query)
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from prontia.pagination import PageQuery
 from prontia.schemas import ApiModel, CreateRequest
 from prontia.waitlist.models import DayPeriod, OfferStatus
 
@@ -54,6 +55,10 @@ class SlotOfferRead(BookingSubject):
 
 class RecallInput(ApiModel):
     month_count: int = Field(ge=1, le=60)
+
+
+class RecallQuery(PageQuery):
+    appointment_id: UUID | None = None
 
 
 class RecallRead(BookingSubject):

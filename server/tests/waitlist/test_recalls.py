@@ -33,6 +33,16 @@ def test_setting_recall_again_replaces_it(staff, appointment_id, recall):
     assert get_item_values(staff.get("/recalls"), "dueDate") == ["2027-09-01"]
 
 
+def test_recalls_are_filtered_by_appointment(database, clinic, other_patient, staff, recall):
+    other_id = book_appointment(other_patient, clinic, "2027-03-01T14:00:00-03:00")["id"]
+    database.update_row(Appointment, other_id, status="finished")
+    send_recall(staff, other_id, 6)
+
+    response = staff.get("/recalls", params={"appointmentId": other_id})
+
+    assert get_item_values(response, "dueDate") == ["2027-09-01"]
+
+
 def test_unfinished_appointment_takes_no_recall(clinic, patient, staff):
     response = send_recall(staff, book_appointment(patient, clinic)["id"])
 

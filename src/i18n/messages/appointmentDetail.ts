@@ -40,6 +40,11 @@ export const appointmentDetail = {
       pt: 'Lembre o paciente de voltar em alguns meses',
       es: 'Recuérdale al paciente que vuelva en unos meses',
     },
+    changeRecallHint: {
+      en: 'Book it now or change the date',
+      pt: 'Agende agora ou altere a data',
+      es: 'Resérvalo ahora o cambia la fecha',
+    },
     cancelMessage: {
       en: "{{name}}'s time on {{date}} becomes free. This can't be undone.",
       pt: 'O horário de {{name}} em {{date}} ficará livre. Não é possível desfazer.',
