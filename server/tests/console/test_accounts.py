@@ -1,8 +1,7 @@
 import secrets
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
-from sqlalchemy import text
 
 from prontia.accounts.administration.memberships import set_membership_active
 from prontia.accounts.models import Membership, User
@@ -16,11 +15,7 @@ from tests.support.console import (
     open_next_page,
 )
 from tests.support.responses import get_error
-from tests.support.server import wait_until
 
-BLOCKED_QUERIES = text(
-    "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 ACCOUNT_CHANGES = [
     ("", {"name": "Changed", "email": "changed@example.com"}),
     ("/password", {}),
@@ -170,20 +165,16 @@ def test_last_unblocked_manager_cannot_be_removed(database, clinic, console, man
 
 
 def test_removal_waits_for_an_uncommitted_removal_of_the_other_manager(
-    client, database, clinic, console, manager
+    database, clinic, console, manager
 ):
     other_id = clinic.create_member("manager").membership_id
-    transaction = client.app_state["session_factory"].begin()
+    send_removal = partial(console.submit_form, f"memberships/{manager.membership_id}/active")
 
-    with (
-        ThreadPoolExecutor() as executor,
-        client.portal.wrap_async_context_manager(transaction) as session,
-    ):
-        client.portal.call(set_membership_active, session, clinic.actor, other_id, False)
-        future = executor.submit(console.submit_form, f"memberships/{manager.membership_id}/active")
-        wait_until(lambda: future.done() or database.execute_statement(BLOCKED_QUERIES).first())
+    response = database.send_before_commit(
+        send_removal, set_membership_active, clinic.actor, other_id, False
+    )
 
-    assert future.result().status_code == 409
+    assert response.status_code == 409
 
 
 @pytest.mark.parametrize(

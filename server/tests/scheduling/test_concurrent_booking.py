@@ -6,8 +6,10 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from prontia.clock import get_now
+from prontia.scheduling import service
 from prontia.scheduling.models import Appointment
-from tests.support.appointments import book_appointment, send_booking
+from prontia.scheduling.schemas import AppointmentCreate
+from tests.support.appointments import DEFAULT_START, book_appointment, create_block, send_booking
 from tests.support.responses import send_concurrently
 
 
@@ -19,6 +21,19 @@ def test_database_rejects_overlap(database, clinic, patient, other_patient, colu
 
     with pytest.raises(IntegrityError, match=f"ex_appointment_{column_name}"):
         database.update_row(Appointment, second["id"], **{column_name: taken_ids[column_name]})
+
+
+def test_clinic_wide_block_lists_an_uncommitted_booking(database, clinic, patient, staff):
+    booking = AppointmentCreate(
+        professional_id=clinic.professional_id, service_id=clinic.service_id, start=DEFAULT_START
+    )
+    send_block = partial(create_block, staff, DEFAULT_START, "2027-03-03T12:00:00-03:00")
+
+    block = database.send_before_commit(
+        send_block, service.book_appointment, database.load_scope(patient), booking
+    )
+
+    assert [item["patientId"] for item in block["affectedAppointments"]] == [patient.patient_id]
 
 
 @pytest.mark.real_time

@@ -1,13 +1,22 @@
 import asyncio
 import os
 import secrets
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from uuid import UUID
 
 import asyncpg
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 from sqlmodel import select, update
 
+from prontia.accounts.memberships import load_scope
+from prontia.accounts.tokens import TokenKind, decode_token
+from tests.support.server import wait_until
+
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql:///"))
+BLOCKED_QUERIES = text(
+    "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 class Database:
@@ -26,6 +35,22 @@ class Database:
                 return result
 
         return self.client.portal.call(run_and_commit)
+
+    def send_before_commit(self, send_request, operation, *args):
+        """Return the response to a request that starts while `operation` is uncommitted."""
+        transaction = self.client.app_state["session_factory"].begin()
+        with (
+            ThreadPoolExecutor() as executor,
+            self.client.portal.wrap_async_context_manager(transaction) as session,
+        ):
+            self.client.portal.call(operation, session, *args)
+            future = executor.submit(send_request)
+            wait_until(lambda: future.done() or self.execute_statement(BLOCKED_QUERIES).first())
+        return future.result()
+
+    def load_scope(self, member):
+        auth_session_id = decode_token(TokenKind.ACCESS, member.access_token).auth_session_id
+        return self.run_operation(load_scope, auth_session_id, UUID(member.clinic_id), None)
 
     def execute_statement(self, statement):
         return self.run_operation(lambda session: session.exec(statement))
