@@ -7,9 +7,17 @@ import {
   suspendApp,
   waitForNotifications,
 } from './support/deviceActions';
+import {CONTRACT_TEXT, releaseDocument} from './support/documents';
 import {expect, test} from './support/fixtures';
+import type {Phone} from './support/phone';
+import {createProposedPlan} from './support/plans';
 
 const START = getClinicInstant(3, '14:00');
+
+const openFromInbox = async (phone: Phone, title: string) => {
+  await phone.getButton(/^Notifications/).click();
+  await phone.getButton(`Unread · ${title}`).click();
+};
 
 test('the bell counts notifications until they are read', async ({
   clinic,
@@ -33,6 +41,47 @@ test('the bell counts notifications until they are read', async ({
   await phone.getButton('Back').click();
 
   await expect(phone.getButton(/^Notifications$/)).toBeVisible();
+});
+
+test('a signature request opens its document', async ({
+  patient,
+  phone,
+  staff,
+}) => {
+  await releaseDocument(staff, patient);
+  await phone.logIn(patient);
+
+  await openFromInbox(phone, 'Document to sign');
+
+  await expect(phone.getText(CONTRACT_TEXT)).toBeVisible();
+});
+
+test('a proposed quote opens its plan', async ({
+  clinic,
+  patient,
+  phone,
+  staff,
+}) => {
+  await createProposedPlan(clinic, staff, patient);
+  await phone.logIn(patient);
+
+  await openFromInbox(phone, 'Quote to review');
+
+  await expect(phone.getButton('Accept quote')).toBeVisible();
+});
+
+test("a patient's booking opens the professional's view of it", async ({
+  clinic,
+  clinician,
+  patient,
+  phone,
+}) => {
+  await clinic.bookAppointment(patient, START);
+  await phone.logIn(clinician);
+
+  await openFromInbox(phone, 'Appointment booked');
+
+  await expect(phone.getText('Check-in code')).toBeVisible();
 });
 
 test('a polled notification opens its appointment in its own clinic', async ({
