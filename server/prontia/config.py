@@ -1,16 +1,9 @@
 """Settings, read from the environment."""
 
 from functools import cache
-from typing import Literal, Self
+from typing import Literal
 
-from pydantic import (
-    Field,
-    SecretStr,
-    ValidationInfo,
-    field_validator,
-    model_validator,
-    validate_email,
-)
+from pydantic import Field, SecretStr, ValidationInfo, field_validator, validate_email
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -38,12 +31,14 @@ class Settings(BaseSettings):
         _name, address = validate_email(mail_from)
         return address
 
-    @model_validator(mode="after")
-    def check_smtp_credentials(self) -> Self:
+    @field_validator("smtp_username", "smtp_password")
+    @classmethod
+    def check_smtp_credential(cls, value: str | SecretStr) -> str | SecretStr:
+        text = value.get_secret_value() if isinstance(value, SecretStr) else value
         # smtplib encodes credentials as ASCII, so every delivery would fail.
-        if not (self.smtp_username + self.smtp_password.get_secret_value()).isascii():
-            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must contain only ASCII characters")
-        return self
+        if not text.isascii():
+            raise ValueError("must contain only ASCII characters")
+        return value
 
 
 @cache
