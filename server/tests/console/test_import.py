@@ -10,8 +10,8 @@ SPREADSHEET = "Nome;CPF\nJoão da Silva;012.345.678-90\nRui Prado;111.111.111-12
 MEGABYTE = 1024 * 1024
 
 
-def upload_file(console, content):
-    return console.submit_form("import", files={"file": ("pacientes.csv", content)})
+def upload_file(console, content, file_name="pacientes.csv"):
+    return console.submit_form("import", files={"file": (file_name, content)})
 
 
 def confirm_import(console, preview):
@@ -56,6 +56,12 @@ def test_upload_of_another_clinic_cannot_be_confirmed(console, other_clinic_mana
     confirm_import(open_console(other_clinic_manager), preview)
 
     assert get_item_values(other_clinic_manager.get("/patients"), "name") == []
+
+
+def test_file_with_a_long_name_is_imported(console, manager):
+    confirm_import(console, upload_file(console, SPREADSHEET, "a" * 251 + ".csv"))
+
+    assert get_item_values(manager.get("/patients"), "name") == ["João da Silva"]
 
 
 def test_file_just_under_the_limit_can_be_confirmed(console, manager):

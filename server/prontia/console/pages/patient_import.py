@@ -1,18 +1,20 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
+from pydantic import Field
 from starlette.datastructures import UploadFile
 
 from prontia.console.dependencies import Context, SubmittedForm
 from prontia.errors import InvalidInputError
 from prontia.patient_import import service, uploads
-from prontia.schemas import ApiModel, ShortText
+from prontia.schemas import ApiModel
 
 router = APIRouter(prefix="/import")
 
 
 class UploadForm(ApiModel):
-    file_name: ShortText
+    # PostgreSQL's text type cannot hold a NUL.
+    file_name: str = Field(pattern=r"^[^\x00]+$")
 
 
 class ConfirmationForm(ApiModel):
