@@ -40,8 +40,10 @@ PREVIEW_TITLE = Message(
 OTHER_FILE = Message(
     en="Choose another file", pt="Escolher outro arquivo", es="Elegir otro archivo"
 )
-NOTHING_SAVED = Message(
-    en="Nothing has been saved yet.", pt="Nada foi salvo ainda.", es="Aún no se guardó nada."
+NOT_YET_IMPORTED = Message(
+    en="No patient has been imported yet.",
+    pt="Nenhum paciente foi importado ainda.",
+    es="Aún no se importó ningún paciente.",
 )
 NOTHING_NEW = Message(
     en="This file has no new patient to import.",

@@ -10,7 +10,7 @@
 
 {% block content %}
   {% call actions.post_form(clinic_path ~ "/import/confirm", class="stack") %}
-    {{ ui.banner(t(text.NOTHING_SAVED if new_patients else text.NOTHING_NEW)) }}
+    {{ ui.banner(t(text.NOT_YET_IMPORTED if new_patients else text.NOTHING_NEW)) }}
     {{ report_ui.counters(report) }}
     {% if report.ignored_columns %}
       {{ ui.banner(t(text.IGNORED_COLUMNS, names=report.ignored_columns | join(", ")), "warning") }}
