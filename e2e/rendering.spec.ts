@@ -52,105 +52,107 @@ test('Patient home draws from one response, and prefetching waits for it', async
     .toEqual(['home response', 'prefetch request']);
 });
 
-test.describe('on the care flow board', () => {
-  test.beforeEach(async ({clinic, patient, otherPatient, staff, phone}) => {
+test.describe('with two appointments today', () => {
+  test.beforeEach(async ({clinic, patient, otherPatient, phone}) => {
     await clinic.bookAppointment(otherPatient, START);
     await clinic.bookAppointment(patient, getClinicInstant(0, '13:00'));
     await startRenderLog(phone.page);
-    await phone.logIn(staff);
-    await openBoard(phone);
-    await expect(getCard(phone, 'Scheduled', 'Bruno Costa')).toBeVisible();
   });
 
-  test('a live event renders only the card that changed', async ({
-    patient,
-    staff,
-    phone,
-  }) => {
-    await flushRenderLog(phone.page);
+  test.describe('on the care flow board', () => {
+    test.beforeEach(async ({staff, phone}) => {
+      await phone.logIn(staff);
+      await openBoard(phone);
+      await expect(getCard(phone, 'Scheduled', 'Bruno Costa')).toBeVisible();
+    });
 
-    await checkInPatient(patient, staff);
+    test('a live event renders only the card that changed', async ({
+      patient,
+      staff,
+      phone,
+    }) => {
+      await flushRenderLog(phone.page);
 
-    await expect(getCard(phone, 'Checked in')).toBeVisible();
-    const renderedTexts = (await flushRenderLog(phone.page)).flat();
-    expect(renderedTexts).toContain('Ana Ribeiro');
-    expect(renderedTexts).not.toContain('Bruno Costa');
+      await checkInPatient(patient, staff);
+
+      await expect(getCard(phone, 'Checked in')).toBeVisible();
+      const renderedTexts = (await flushRenderLog(phone.page)).flat();
+      expect(renderedTexts).toContain('Ana Ribeiro');
+      expect(renderedTexts).not.toContain('Bruno Costa');
+    });
+
+    test('the frames of a drag render nothing', async ({phone}) => {
+      await dragCard(phone, getCard(phone, 'Scheduled'), 200);
+      await expect(phone.getText('Ana Ribeiro')).toHaveCount(2);
+      await flushRenderLog(phone.page);
+
+      await phone.page.mouse.move(320, 600, {steps: 30});
+
+      await expect
+        .poll(
+          async () =>
+            (await phone.getText('Ana Ribeiro').last().boundingBox())?.y,
+        )
+        .toBeGreaterThan(550);
+      const commits = await flushRenderLog(phone.page);
+      expect(commits.flat()).toEqual([]);
+      // A hidden tab's timer can commit meanwhile.
+      expect(commits.length).toBeLessThan(10);
+    });
   });
 
-  test('the frames of a drag render nothing', async ({phone}) => {
-    await dragCard(phone, getCard(phone, 'Scheduled'), 200);
-    await expect(phone.getText('Ana Ribeiro')).toHaveCount(2);
-    await flushRenderLog(phone.page);
+  test.describe('on the agenda', () => {
+    test.beforeEach(async ({staff, phone}) => {
+      await openAgenda(phone, staff);
+      await expect(getAgendaCard(phone, 'Bruno Costa')).toBeVisible();
+    });
 
-    await phone.page.mouse.move(320, 600, {steps: 30});
+    test('a live event renders only the card that changed', async ({
+      patient,
+      staff,
+      phone,
+    }) => {
+      await flushRenderLog(phone.page);
 
-    await expect
-      .poll(
-        async () =>
-          (await phone.getText('Ana Ribeiro').last().boundingBox())?.y,
-      )
-      .toBeGreaterThan(550);
-    const commits = await flushRenderLog(phone.page);
-    expect(commits.flat()).toEqual([]);
-    // A hidden tab's timer can commit meanwhile.
-    expect(commits.length).toBeLessThan(10);
-  });
-});
+      await checkInPatient(patient, staff);
 
-test.describe('on the agenda', () => {
-  test.beforeEach(async ({clinic, patient, otherPatient, staff, phone}) => {
-    await clinic.bookAppointment(otherPatient, START);
-    await clinic.bookAppointment(patient, getClinicInstant(0, '13:00'));
-    await startRenderLog(phone.page);
-    await openAgenda(phone, staff);
-    await expect(getAgendaCard(phone, 'Bruno Costa')).toBeVisible();
-  });
+      await expect(getAgendaCard(phone, 'Ana Ribeiro')).toContainText(
+        'Checked in',
+      );
+      const renderedTexts = (await flushRenderLog(phone.page)).flat();
+      expect(renderedTexts).toContain('Ana Ribeiro');
+      expect(renderedTexts).not.toContain('Bruno Costa');
+    });
 
-  test('a live event renders only the card that changed', async ({
-    patient,
-    staff,
-    phone,
-  }) => {
-    await flushRenderLog(phone.page);
+    test('a live event is not rendered while another tab is open', async ({
+      patient,
+      staff,
+      phone,
+    }) => {
+      const card = await getAgendaCard(phone, 'Ana Ribeiro').elementHandle();
+      await openBoard(phone);
 
-    await checkInPatient(patient, staff);
+      await checkInPatient(patient, staff);
 
-    await expect(getAgendaCard(phone, 'Ana Ribeiro')).toContainText(
-      'Checked in',
-    );
-    const renderedTexts = (await flushRenderLog(phone.page)).flat();
-    expect(renderedTexts).toContain('Ana Ribeiro');
-    expect(renderedTexts).not.toContain('Bruno Costa');
-  });
+      await expect(getCard(phone, 'Checked in')).toBeVisible();
+      expect(await card?.textContent()).toContain('Scheduled');
+    });
 
-  test('a live event is not rendered while another tab is open', async ({
-    patient,
-    staff,
-    phone,
-  }) => {
-    const card = await getAgendaCard(phone, 'Ana Ribeiro').elementHandle();
-    await openBoard(phone);
+    test('returning to the tab shows a live event before any response', async ({
+      patient,
+      staff,
+      phone,
+    }) => {
+      await openBoard(phone);
+      await checkInPatient(patient, staff);
+      await expect(getCard(phone, 'Checked in')).toBeVisible();
+      await phone.page.route('**/api/**', () => undefined);
 
-    await checkInPatient(patient, staff);
+      await phone.getTab('Agenda').click();
 
-    await expect(getCard(phone, 'Checked in')).toBeVisible();
-    expect(await card?.textContent()).toContain('Scheduled');
-  });
-
-  test('returning to the tab shows a live event before any response', async ({
-    patient,
-    staff,
-    phone,
-  }) => {
-    await openBoard(phone);
-    await checkInPatient(patient, staff);
-    await expect(getCard(phone, 'Checked in')).toBeVisible();
-    await phone.page.route('**/api/**', () => undefined);
-
-    await phone.getTab('Agenda').click();
-
-    await expect(getAgendaCard(phone, 'Ana Ribeiro')).toContainText(
-      'Checked in',
-    );
+      await expect(getAgendaCard(phone, 'Ana Ribeiro')).toContainText(
+        'Checked in',
+      );
+    });
   });
 });
