@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from prontia.config import get_settings
 from prontia.main import create_app
 from prontia.request_logging import configure_logging
+from tests.support.commands import invoke_command
 from tests.support.responses import get_error
 from tests.support.server import find_free_port
 
@@ -39,6 +40,15 @@ def test_server_does_not_start_with_non_ascii_smtp_password(environment):
 
     with pytest.raises(ValidationError, match="only ASCII"), TestClient(create_app()):
         pass
+
+
+@pytest.mark.parametrize("name", ["JWT_SECRET", "SMTP_USERNAME", "SMTP_PASSWORD"])
+def test_command_names_an_invalid_setting(environment, name):
+    environment.setenv(name, "clínica")
+
+    result = invoke_command("migrate")
+
+    assert str(result.exception).startswith(f"Error: environment variable {name}:")
 
 
 def test_unreachable_database_is_503(environment):
